@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+
+import { Dialog, type DialogProps } from "./Dialog";
+
+interface ConfirmDialogProps extends Pick<
+  DialogProps,
+  "visible" | "title" | "message" | "icon" | "children"
+> {
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  loading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  loading,
+  onConfirm,
+  onCancel,
+  ...dialogProps
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      {...dialogProps}
+      tone={destructive ? "error" : "primary"}
+      onDismiss={onCancel}
+      actions={[
+        {
+          label: confirmLabel,
+          variant: destructive ? "destructiveTonal" : "primary",
+          loading,
+          onPress: onConfirm,
+        },
+        { label: cancelLabel ?? t("common.cancel"), onPress: onCancel },
+      ]}
+    />
+  );
+}
