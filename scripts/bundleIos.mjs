@@ -37,8 +37,10 @@ function writeBundle() {
 }
 
 function findForbiddenSources() {
-  const { sources } = JSON.parse(readFileSync(SOURCE_MAP_PATH, "utf8"));
-  return sources
+  // Metro writes an index map, with one section per module.
+  const { sections } = JSON.parse(readFileSync(SOURCE_MAP_PATH, "utf8"));
+  return sections
+    .flatMap((section) => section.map.sources)
     .map((source) => relative(process.cwd(), source))
     .filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
 }
