@@ -1,0 +1,92 @@
+import { render, screen, userEvent } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
+import { PaperProvider } from "react-native-paper";
+
+import { i18n } from "../../src/core/i18n/i18n";
+import { Button } from "../../src/ui/Button";
+import { Figure } from "../../src/ui/Figure";
+import { ProgressRing } from "../../src/ui/ProgressRing";
+import { PromptDialog } from "../../src/ui/PromptDialog";
+import { SwitchRow } from "../../src/ui/rows";
+import { lightTheme } from "../../src/ui/theme/theme";
+import { WeekdaySelector } from "../../src/ui/WeekdaySelector";
+
+function renderWithTheme(element) {
+  return render(
+    <I18nextProvider i18n={i18n}>
+      <PaperProvider theme={lightTheme}>{element}</PaperProvider>
+    </I18nextProvider>,
+  );
+}
+
+test("a figure and its units read as one text", async () => {
+  await renderWithTheme(
+    <Figure
+      parts={[
+        { value: "2", unit: "h" },
+        { value: "42", unit: "min" },
+      ]}
+      suffix="left"
+    />,
+  );
+
+  expect(screen.getByText("2 h 42 min left")).toBeOnTheScreen();
+});
+
+test("a loading button ignores presses", async () => {
+  const onPress = jest.fn();
+  await renderWithTheme(<Button loading label="Save" onPress={onPress} />);
+
+  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test("pressing a switch row requests the opposite value", async () => {
+  const onValueChange = jest.fn();
+  await renderWithTheme(
+    <SwitchRow title="Volume ramp" value onValueChange={onValueChange} />,
+  );
+
+  await userEvent.press(
+    screen.getByRole("switch", { name: "Volume ramp", checked: true }),
+  );
+
+  expect(onValueChange).toHaveBeenCalledWith(false);
+});
+
+test("the weekday selector starts on the first weekday", async () => {
+  await renderWithTheme(
+    <WeekdaySelector dayMask={0} firstWeekday={1} onChange={jest.fn()} />,
+  );
+
+  expect(screen.getAllByRole("checkbox")[0]).toHaveAccessibleName("Monday");
+});
+
+test("a progress ring reports at most 100 percent", async () => {
+  await renderWithTheme(
+    <ProgressRing progress={1.2} size={100} accessibilityLabel="Timer" />,
+  );
+
+  expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({
+    now: 100,
+  });
+});
+
+test("a prompt shows the reason for a refusal and keeps the text", async () => {
+  await renderWithTheme(
+    <PromptDialog
+      visible
+      title="Name your dock"
+      label="Name"
+      onSubmit={async (name) => `${name} is taken`}
+      onCancel={jest.fn()}
+    />,
+  );
+
+  await userEvent.type(screen.getByLabelText("Name"), "Hall");
+  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Hall is taken");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Hall");
+});
