@@ -31,6 +31,8 @@ interface CardProps extends AccessibilityProps {
   variant?: "plain" | "wake" | "block";
   gap?: SpacingName;
   padded?: boolean;
+  /** Takes an equal share of a row. */
+  fill?: boolean;
   onPress?: () => void;
   /** Overlays the top right corner. */
   cornerControl?: ReactNode;
@@ -43,6 +45,7 @@ export function Card({
   variant = "plain",
   gap,
   padded = true,
+  fill,
   onPress,
   cornerControl,
   footer,
@@ -52,7 +55,14 @@ export function Card({
   const { colors } = useAppTheme();
   const contentStyle = [padded && styles.padded, gap && { gap: spacing[gap] }];
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }, style]}>
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface },
+        fill && styles.fill,
+        style,
+      ]}
+    >
       {variant !== "plain" && (
         <GradientFill
           direction="diagonal"
@@ -85,6 +95,7 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, overflow: "hidden" },
+  fill: { flex: 1 },
   padded: { paddingHorizontal: CARD_PADDING, paddingVertical: spacing.base },
   corner: { position: "absolute", top: CARD_PADDING, right: CARD_PADDING },
   footer: {

@@ -30,11 +30,13 @@ export function Figure({
     lineHeight: Math.round(fontSize * 1.12),
     letterSpacing: fontSize * -0.02,
   };
+  const unitSize = Math.max(
+    fontSize * FIGURE_UNIT_RATIO,
+    textStyles.secondary.fontSize,
+  );
   const unitStyle = {
-    fontSize: Math.max(
-      fontSize * FIGURE_UNIT_RATIO,
-      textStyles.secondary.fontSize,
-    ),
+    fontSize: unitSize,
+    lineHeight: unitSize,
     letterSpacing: 0,
   };
   return (

@@ -1,23 +1,12 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
-import { I18nextProvider } from "react-i18next";
-import { PaperProvider } from "react-native-paper";
+import { screen, userEvent } from "@testing-library/react-native";
 
-import { i18n } from "../../src/core/i18n/i18n";
 import { Button } from "../../src/ui/Button";
 import { Figure } from "../../src/ui/Figure";
 import { ProgressRing } from "../../src/ui/ProgressRing";
 import { PromptDialog } from "../../src/ui/PromptDialog";
 import { SwitchRow } from "../../src/ui/rows";
-import { lightTheme } from "../../src/ui/theme/theme";
 import { WeekdaySelector } from "../../src/ui/WeekdaySelector";
-
-function renderWithTheme(element) {
-  return render(
-    <I18nextProvider i18n={i18n}>
-      <PaperProvider theme={lightTheme}>{element}</PaperProvider>
-    </I18nextProvider>,
-  );
-}
+import { renderWithTheme } from "./renderWithTheme";
 
 test("a figure and its units read as one text", async () => {
   await renderWithTheme(

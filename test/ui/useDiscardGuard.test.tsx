@@ -1,0 +1,64 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { Button } from "../../src/ui/Button";
+import { StackScreen } from "../../src/ui/StackScreen";
+import { useDiscardGuard } from "../../src/ui/useDiscardGuard";
+import { renderWithTheme } from "./renderWithTheme";
+
+const Stack = createNativeStackNavigator();
+
+function ListScreen({ navigation }) {
+  return <Button label="Edit" onPress={() => navigation.navigate("Editor")} />;
+}
+
+function EditorScreen({ navigation }) {
+  const { discardDialog, leaveScreen } = useDiscardGuard(true);
+  return (
+    <StackScreen
+      title="Editor"
+      backVariant="cancel"
+      onBack={navigation.goBack}
+      action={{ label: "Save", onPress: leaveScreen }}
+    >
+      {discardDialog}
+    </StackScreen>
+  );
+}
+
+async function pressButton(name) {
+  await userEvent.press(screen.getByRole("button", { name }));
+}
+
+beforeEach(async () => {
+  await renderWithTheme(
+    <NavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="List" component={ListScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  await pressButton("Edit");
+});
+
+test("Keep editing stays on an edited form", async () => {
+  await pressButton("Cancel");
+  await pressButton("Keep editing");
+
+  expect(screen.getByText("Editor")).toBeOnTheScreen();
+});
+
+test("Discard leaves an edited form", async () => {
+  await pressButton("Cancel");
+  await pressButton("Discard");
+
+  expect(screen.queryByText("Editor")).not.toBeOnTheScreen();
+});
+
+test("saving leaves without a question", async () => {
+  await pressButton("Save");
+
+  expect(screen.getByRole("button", { name: "Edit" })).toBeOnTheScreen();
+});
