@@ -1,0 +1,18 @@
+import { atom } from "jotai";
+
+import { EMPTY_SYNC_REPORT } from "../core/sync/syncDevice";
+import type { Permissions } from "../models/Permissions";
+
+export const permissionsAtom = atom<Permissions>({
+  notifications: "notDetermined",
+  systemAlarms: "notDetermined",
+  screenTime: "notDetermined",
+  criticalAlertsGranted: false,
+  dockReadingSupported: true,
+});
+
+/** What iOS held, and what it refused, at the end of the latest sync. */
+export const syncReportAtom = atom(EMPTY_SYNC_REPORT);
+
+/** While true, `syncReportAtom` may describe an earlier state. */
+export const isSyncPendingAtom = atom(false);

@@ -1,0 +1,87 @@
+import isEqual from "fast-deep-equal";
+import { atom } from "jotai";
+
+import { saveChanges } from "../core/storage/repository";
+import { listChangedKeys } from "../core/storage/storageKeys";
+import type { StorageKey, StoredState } from "../models/StoredState";
+import { dependenciesAtom } from "./dependenciesAtom";
+import {
+  hasSaveFailedAtom,
+  storedStateAtom,
+  unsavedKeysAtom,
+} from "./stateAtoms";
+
+// The caller of each of these atoms holds `stateMutexAtom`.
+
+/** Returns `next` with each value that equals its `previous` one replaced by it. */
+function reuseEqualValues<Values extends object>(
+  previous: Values,
+  next: Values,
+): Values {
+  const result = { ...next };
+  for (const key in next) {
+    if (isEqual(previous[key], next[key])) {
+      result[key] = previous[key];
+    }
+  }
+  return result;
+}
+
+/** Shows `nextState` without marking anything as unsaved. */
+export const publishStateAtom = atom(
+  null,
+  (get, set, nextState: StoredState) => {
+    const state = get(storedStateAtom);
+    if (!isEqual(state, nextState)) {
+      const activeState = reuseEqualValues(
+        state.activeState,
+        nextState.activeState,
+      );
+      set(
+        storedStateAtom,
+        reuseEqualValues(state, { ...nextState, activeState }),
+      );
+    }
+  },
+);
+
+function listKeysToSave(
+  state: StoredState,
+  nextState: StoredState,
+  unsavedKeys: readonly StorageKey[],
+) {
+  return [...new Set([...unsavedKeys, ...listChangedKeys(state, nextState)])];
+}
+
+/** Shows `nextState` at once, and leaves its changes for the next save. */
+export const applyUnsavedStateAtom = atom(
+  null,
+  (get, set, nextState: StoredState) => {
+    set(
+      unsavedKeysAtom,
+      listKeysToSave(get(storedStateAtom), nextState, get(unsavedKeysAtom)),
+    );
+    set(publishStateAtom, nextState);
+  },
+);
+
+/**
+ * Writes the changes of `nextState` and all unsaved ones in one transaction, and
+ * shows it only if that succeeds. Resolves to whether it did.
+ */
+export const saveStateAtom = atom(
+  null,
+  async (get, set, nextState: StoredState) => {
+    const isSaved = await saveChanges(
+      get(dependenciesAtom).keyValueStore,
+      nextState,
+      listKeysToSave(get(storedStateAtom), nextState, get(unsavedKeysAtom)),
+    );
+    if (isSaved) {
+      set(unsavedKeysAtom, []);
+      set(publishStateAtom, nextState);
+    }
+    set(hasSaveFailedAtom, get(unsavedKeysAtom).length > 0);
+    return isSaved;
+  },
+);

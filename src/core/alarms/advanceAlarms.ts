@@ -1,0 +1,131 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import type { ActiveState } from "../../models/ActiveState";
+import type { Alarm } from "../../models/Alarm";
+import type { Occurrence } from "../../models/Occurrence";
+import { type StoredState, updateActiveState } from "../../models/StoredState";
+import { getNextOccurrence } from "../time/getNextOccurrence";
+import { getLocalTime, type ZonedInstant } from "../time/localTime";
+import {
+  createAlarmOccurrence,
+  getNextFiring,
+  isOccurrenceSkipped,
+  MISSED_TIMEOUT_MS,
+} from "./occurrences";
+
+export const MAX_CATCH_UP_MS = 31 * millisecondsInDay;
+
+type LastFiring = ActiveState["lastFirings"][string];
+
+/** Returns the instant after which the occurrences of `alarm` have not fired yet. */
+function getCursor(alarm: Alarm, activeState: ActiveState, nowMs: number) {
+  const cursorMs =
+    activeState.alarmsAdvancedTo ??
+    (alarm.nextFireAt === null ? nowMs : Math.min(nowMs, alarm.nextFireAt - 1));
+  if (cursorMs - nowMs <= MISSED_TIMEOUT_MS) {
+    return Math.min(cursorMs, nowMs);
+  }
+  // The clock was set back at an unknown time, so iOS may have fired since then.
+  const lookBackMs = nowMs - MISSED_TIMEOUT_MS;
+  const firedAt = activeState.lastFirings[alarm.id]?.firedAt ?? lookBackMs;
+  return firedAt <= nowMs ? Math.max(lookBackMs, firedAt) : lookBackMs;
+}
+
+function listDueInstants(alarm: Alarm, cursorMs: number, now: ZonedInstant) {
+  if (alarm.repeatDays === 0) {
+    const epochMs = getNextOccurrence(alarm, cursorMs, now.timeZone);
+    return epochMs <= now.epochMs ? [epochMs] : [];
+  }
+  const dueInstants: number[] = [];
+  const startMs = Math.max(cursorMs, now.epochMs - MAX_CATCH_UP_MS);
+  let epochMs = getNextOccurrence(alarm, startMs, now.timeZone);
+  while (epochMs <= now.epochMs) {
+    dueInstants.push(epochMs);
+    epochMs = getNextOccurrence(alarm, epochMs, now.timeZone);
+  }
+  return dueInstants;
+}
+
+function isRepeatAfterZoneChange(
+  lastFiring: LastFiring | undefined,
+  firing: ZonedInstant,
+): boolean {
+  return (
+    lastFiring !== undefined &&
+    lastFiring.timeZone !== firing.timeZone &&
+    getLocalTime({ epochMs: lastFiring.firedAt, timeZone: lastFiring.timeZone })
+      .dayNumber >= getLocalTime(firing).dayNumber
+  );
+}
+
+function advanceAlarm(
+  alarm: Alarm,
+  activeState: ActiveState,
+  now: ZonedInstant,
+): { alarm: Alarm; occurrences: Occurrence[] } {
+  if (!alarm.enabled) {
+    return { alarm, occurrences: [] };
+  }
+  const { epochMs: nowMs, timeZone } = now;
+  const cursorMs = getCursor(alarm, activeState, nowMs);
+  const dueInstants = listDueInstants(alarm, cursorMs, now);
+  const occurrences = dueInstants
+    .filter((epochMs) => nowMs - epochMs <= MAX_CATCH_UP_MS)
+    .filter((epochMs) => !isOccurrenceSkipped(alarm, epochMs))
+    .map((epochMs) => ({
+      ...createAlarmOccurrence(alarm, epochMs),
+      repeatsAfterZoneChange: isRepeatAfterZoneChange(
+        activeState.lastFirings[alarm.id],
+        { epochMs, timeZone },
+      ),
+    }));
+
+  const enabled = alarm.repeatDays !== 0 || dueInstants.length === 0;
+  const nextOccurrenceAt = getNextOccurrence(alarm, nowMs, timeZone);
+  const isSkipPending = isOccurrenceSkipped(alarm, nextOccurrenceAt);
+  return {
+    occurrences,
+    alarm: {
+      ...alarm,
+      enabled,
+      nextFireAt: enabled ? getNextFiring(alarm, nowMs, timeZone) : null,
+      skippedOccurrenceAt: isSkipPending ? nextOccurrenceAt : null,
+      earlyDismissal: isSkipPending && alarm.earlyDismissal,
+      // Is later than `now` only after the clock was set back.
+      savedAt: Math.min(alarm.savedAt, nowMs),
+    },
+  };
+}
+
+/** Starts every occurrence that was due up to `now`, and updates `nextFireAt`. */
+export function advanceAlarms(
+  state: StoredState,
+  now: ZonedInstant,
+): StoredState {
+  const { activeState } = state;
+  const results = state.alarms.map((alarm) =>
+    advanceAlarm(alarm, activeState, now),
+  );
+  const lastFirings: ActiveState["lastFirings"] = {};
+  for (const { alarm, occurrences } of results) {
+    const firedAt = occurrences.at(-1)?.firedAt;
+    const lastFiring =
+      firedAt === undefined
+        ? activeState.lastFirings[alarm.id]
+        : { firedAt, timeZone: now.timeZone };
+    if (lastFiring) {
+      lastFirings[alarm.id] = lastFiring;
+    }
+  }
+  return updateActiveState(
+    { ...state, alarms: results.map(({ alarm }) => alarm) },
+    {
+      alarmsAdvancedTo: now.epochMs,
+      lastFirings,
+      ringingOccurrences: [
+        ...activeState.ringingOccurrences,
+        ...results.flatMap(({ occurrences }) => occurrences),
+      ],
+    },
+  );
+}

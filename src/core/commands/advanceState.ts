@@ -1,0 +1,67 @@
+import type { StopLogEntry } from "../../models/AlarmPlan";
+import type { Occurrence } from "../../models/Occurrence";
+import type { StoredState } from "../../models/StoredState";
+import { advanceAlarms } from "../alarms/advanceAlarms";
+import {
+  advanceRinging,
+  endOccurrences,
+  recordInteraction,
+} from "../alarms/ringing";
+import { advanceBlocks } from "../blocks/advanceBlocks";
+import { areKeysReadable } from "../storage/storageKeys";
+import type { ZonedInstant } from "../time/localTime";
+
+function advanceTo(
+  state: StoredState,
+  instant: ZonedInstant,
+  createId: () => string,
+): StoredState {
+  const firedState = areKeysReadable(state, ["alarms"])
+    ? advanceAlarms(state, instant)
+    : state;
+  return advanceRinging(
+    advanceBlocks(firedState, instant, createId),
+    instant.epochMs,
+  );
+}
+
+/** Idempotent, because an entry is read again until the stop log is trimmed. */
+function applySystemStop(
+  state: StoredState,
+  { stoppedAtMs, endsPlainOccurrences }: StopLogEntry,
+): StoredState {
+  const isEnded = ({ requireDock, firedAt }: Occurrence) =>
+    endsPlainOccurrences && !requireDock && firedAt <= stoppedAtMs;
+  return recordInteraction(
+    endOccurrences(state, isEnded, "stop", stoppedAtMs),
+    stoppedAtMs,
+  );
+}
+
+/**
+ * Derives what fired, started, expired or was missed since the last run. Records
+ * get the instants at which they were due.
+ */
+export function advanceState(
+  state: StoredState,
+  now: ZonedInstant,
+  stopLog: readonly StopLogEntry[],
+  createId: () => string,
+): StoredState {
+  let nextState = state;
+  for (const entry of stopLog) {
+    const { stoppedAtMs, timeZone } = entry;
+    // An entry is later than `now` only if the clock has been set back since.
+    if (stoppedAtMs > now.epochMs) {
+      continue;
+    }
+    const { alarmsAdvancedTo, blocksAdvancedTo } = nextState.activeState;
+    const advancedTo = Math.max(alarmsAdvancedTo ?? 0, blocksAdvancedTo ?? 0);
+    if (stoppedAtMs > advancedTo || advancedTo > now.epochMs) {
+      const instant = { epochMs: stoppedAtMs, timeZone };
+      nextState = advanceTo(nextState, instant, createId);
+    }
+    nextState = applySystemStop(nextState, entry);
+  }
+  return advanceTo(nextState, now, createId);
+}

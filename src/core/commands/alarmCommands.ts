@@ -1,0 +1,190 @@
+import isEqual from "fast-deep-equal";
+
+import {
+  type Alarm,
+  type AlarmInput,
+  MAX_ALARM_COUNT,
+} from "../../models/Alarm";
+import { labelInputSchema } from "../../models/fields";
+import { isRefusal, parseTextInput, type Refusal } from "../../models/Refusal";
+import {
+  findById,
+  removeById,
+  type StorageKey,
+  type StoredState,
+  updateActiveState,
+  upsertById,
+} from "../../models/StoredState";
+import { isAlarmEditLocked } from "../alarms/editLock";
+import { validateSleepBlock } from "../blocks/scheduleLimits";
+import { clearReleases, isSleepBlockActive } from "../blocks/windows";
+import { areKeysReadable, BLOCK_KEYS } from "../storage/storageKeys";
+import type { Command, CommandContext } from "./Command";
+import { validateScan } from "./requireScan";
+
+/** Only an alarm with a sleep block also needs `BLOCK_KEYS`. */
+export const ALARM_EDIT_KEYS: readonly StorageKey[] = [
+  "alarms",
+  "activeState",
+  "docks",
+  "settings",
+];
+
+/** Guards editing, disabling, skipping and deleting `alarm`. */
+export function validateAlarmUnlocked(
+  state: StoredState,
+  alarm: Alarm,
+  context: CommandContext,
+): Refusal | null {
+  if (alarm.sleepBlock && !areKeysReadable(state, BLOCK_KEYS)) {
+    return { code: "storageUnreadable" };
+  }
+  if (isSleepBlockActive(state, alarm, context.now)) {
+    return { code: "sleepBlockActive" };
+  }
+  return isAlarmEditLocked(state, alarm, context.now.epochMs)
+    ? validateScan(state, context, alarm.acceptedDockIds, "editLock")
+    : null;
+}
+
+function getTiming({ hour, minute, repeatDays, enabled, sleepBlock }: Alarm) {
+  return { hour, minute, repeatDays, enabled, sleepBlock };
+}
+
+/** A change of timing drops the skip, and lets the new sleep block start afresh. */
+function putAlarm(
+  state: StoredState,
+  alarm: Alarm,
+  nowMs: number,
+): StoredState {
+  const previousAlarm = findById(state.alarms, alarm.id);
+  if (previousAlarm && isEqual(getTiming(previousAlarm), getTiming(alarm))) {
+    const alarms = upsertById(state.alarms, { ...alarm, savedAt: nowMs });
+    return { ...state, alarms };
+  }
+  const alarms = upsertById(state.alarms, {
+    ...alarm,
+    savedAt: nowMs,
+    nextFireAt: null,
+    skippedOccurrenceAt: null,
+    earlyDismissal: false,
+  });
+  const nextState = updateActiveState(
+    { ...state, alarms },
+    {
+      sleepWindowOverrides: state.activeState.sleepWindowOverrides.filter(
+        ({ alarmId }) => alarmId !== alarm.id,
+      ),
+    },
+  );
+  return alarm.enabled && alarm.sleepBlock
+    ? clearReleases(nextState, alarm.sleepBlock.groupId)
+    : nextState;
+}
+
+function validateAlarmInput(
+  state: StoredState,
+  input: AlarmInput,
+  context: CommandContext,
+): Refusal | null {
+  const previousAlarm = findById(state.alarms, input.id);
+  if (!previousAlarm && state.alarms.length >= MAX_ALARM_COUNT) {
+    return { code: "alarmLimitReached" };
+  }
+  const hasUnpairedDock = input.acceptedDockIds.some(
+    (dockId) => !findById(state.docks, dockId),
+  );
+  if (input.requireDock && (state.docks.length === 0 || hasUnpairedDock)) {
+    return { code: "dockRequired" };
+  }
+  return (
+    validateSleepBlock(state, input) ??
+    (previousAlarm
+      ? validateAlarmUnlocked(state, previousAlarm, context)
+      : null)
+  );
+}
+
+/**
+ * Adds or replaces the alarm with `input.id`, and enables it. Without notification
+ * permission it is saved too, but only an enabled alarm stays enabled.
+ */
+export function saveAlarm(input: AlarmInput): Command {
+  return {
+    mode: "edit",
+    requiredKeys: input.sleepBlock
+      ? [...ALARM_EDIT_KEYS, ...BLOCK_KEYS]
+      : ALARM_EDIT_KEYS,
+    applyRule(state, context) {
+      const label = parseTextInput(labelInputSchema, input.label);
+      if (isRefusal(label)) {
+        return label;
+      }
+      const previousAlarm = findById(state.alarms, input.id);
+      const alarm: Alarm = {
+        nextFireAt: null,
+        savedAt: context.now.epochMs,
+        skippedOccurrenceAt: null,
+        earlyDismissal: false,
+        ...previousAlarm,
+        ...input,
+        label,
+        acceptedDockIds: input.requireDock ? input.acceptedDockIds : [],
+        enabled:
+          context.permissions.notifications === "granted" ||
+          previousAlarm?.enabled === true,
+      };
+      return (
+        validateAlarmInput(state, input, context) ??
+        putAlarm(state, alarm, context.now.epochMs)
+      );
+    },
+  };
+}
+
+/** Creates a command whose rule changes the stored alarm with `alarmId`. */
+export function createAlarmCommand(
+  alarmId: string,
+  applyRule: (
+    state: StoredState,
+    alarm: Alarm,
+    context: CommandContext,
+  ) => StoredState | Refusal,
+): Command {
+  return {
+    mode: "edit",
+    requiredKeys: ALARM_EDIT_KEYS,
+    applyRule(state, context) {
+      const alarm = findById(state.alarms, alarmId);
+      return alarm
+        ? applyRule(state, alarm, context)
+        : { code: "recordNotFound" };
+    },
+  };
+}
+
+export function setAlarmEnabled(alarmId: string, enabled: boolean): Command {
+  return createAlarmCommand(alarmId, (state, alarm, context) => {
+    if (alarm.enabled === enabled) {
+      return state;
+    }
+    if (enabled && context.permissions.notifications !== "granted") {
+      return { code: "notificationsRequired" };
+    }
+    return (
+      validateAlarmUnlocked(state, alarm, context) ??
+      putAlarm(state, { ...alarm, enabled }, context.now.epochMs)
+    );
+  });
+}
+
+export function deleteAlarm(alarmId: string): Command {
+  return createAlarmCommand(
+    alarmId,
+    (state, alarm, context) =>
+      validateAlarmUnlocked(state, alarm, context) ?? {
+        ...state,
+        alarms: removeById(state.alarms, alarmId),
+      },
+  );
+}

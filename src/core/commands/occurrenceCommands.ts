@@ -1,0 +1,146 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
+import type { Alarm } from "../../models/Alarm";
+import {
+  type StoredState,
+  updateActiveState,
+  upsertById,
+} from "../../models/StoredState";
+import { canDismissEarly } from "../alarms/earlyDismissal";
+import {
+  createAlarmOccurrence,
+  createOccurrence,
+  listFixedOccurrences,
+  listScheduledAlarms,
+  type ScheduledAlarm,
+} from "../alarms/occurrences";
+import { createWakeEvent } from "../alarms/ringing";
+import {
+  overrideSleepWindow,
+  removeSleepWindowOverride,
+} from "../blocks/sleepWindows";
+import { ALARM_KEYS } from "../storage/storageKeys";
+import { createAlarmCommand, validateAlarmUnlocked } from "./alarmCommands";
+import type { Command } from "./Command";
+import { liftSleepBlock } from "./liftSleepBlock";
+import { validateScan } from "./requireScan";
+
+const TEST_ALARM_DELAY_MS = millisecondsInMinute;
+
+/** A test must not overlap a real alarm: system alarms can silence each other. */
+const TEST_ALARM_CLEARANCE_MS = 5 * millisecondsInMinute;
+
+function updateAlarm(
+  state: StoredState,
+  alarm: Alarm,
+  changes: Partial<Alarm>,
+): StoredState {
+  const alarms = upsertById(state.alarms, { ...alarm, ...changes });
+  return { ...state, alarms };
+}
+
+export function skipNextOccurrence(alarmId: string): Command {
+  return createAlarmCommand(alarmId, (state, alarm, context) => {
+    const { nextFireAt, repeatDays, skippedOccurrenceAt } = alarm;
+    if (skippedOccurrenceAt !== null) {
+      return state;
+    }
+    if (nextFireAt === null || repeatDays === 0) {
+      return { code: "noUpcomingOccurrence" };
+    }
+    const nextState = updateAlarm(state, alarm, {
+      skippedOccurrenceAt: nextFireAt,
+    });
+    return (
+      validateAlarmUnlocked(state, alarm, context) ??
+      overrideSleepWindow(nextState, alarm, nextFireAt, null)
+    );
+  });
+}
+
+export function undoSkip(alarmId: string): Command {
+  return createAlarmCommand(alarmId, (state, alarm) => {
+    if (alarm.skippedOccurrenceAt === null || alarm.earlyDismissal) {
+      return state;
+    }
+    return removeSleepWindowOverride(
+      updateAlarm(state, alarm, { skippedOccurrenceAt: null }),
+      alarm.id,
+      alarm.skippedOccurrenceAt,
+    );
+  });
+}
+
+function recordEarlyDismissal(
+  state: StoredState,
+  alarm: ScheduledAlarm,
+  nowMs: number,
+): StoredState {
+  const occurrence = createAlarmOccurrence(alarm, alarm.nextFireAt);
+  const wakeEvent = {
+    ...createWakeEvent(occurrence, "dock", nowMs),
+    firedAt: nowMs,
+    dismissedAt: nowMs,
+    earlyDismissal: true,
+  };
+  const changes =
+    alarm.repeatDays === 0
+      ? { enabled: false, nextFireAt: null }
+      : { skippedOccurrenceAt: alarm.nextFireAt, earlyDismissal: true };
+  return updateActiveState(updateAlarm(state, alarm, changes), {
+    pendingWakeEvents: [...state.activeState.pendingWakeEvents, wakeEvent],
+  });
+}
+
+/** "Already up": a scan dismisses the next occurrence before it rings. */
+export function dismissEarly(alarmId: string): Command {
+  const command = createAlarmCommand(alarmId, (state, alarm, context) => {
+    const { now } = context;
+    if (!canDismissEarly(alarm, now.epochMs)) {
+      return { code: "noUpcomingOccurrence" };
+    }
+    const nextState = recordEarlyDismissal(state, alarm, now.epochMs);
+    return (
+      validateScan(state, context, alarm.acceptedDockIds) ??
+      liftSleepBlock(nextState, alarm, alarm.nextFireAt, "dock", now)
+    );
+  });
+  return { ...command, mode: "immediate" };
+}
+
+/** Rings in one minute with the next alarm's sound, and needs no dock. */
+export function startTestAlarm(): Command {
+  return {
+    mode: "edit",
+    requiredKeys: ALARM_KEYS,
+    applyRule(state, { now, permissions, createId }) {
+      if (permissions.notifications !== "granted") {
+        return { code: "notificationsRequired" };
+      }
+      const [nextAlarm] = listScheduledAlarms(state.alarms);
+      const nextFiringAt = Math.min(
+        nextAlarm?.nextFireAt ?? Infinity,
+        ...listFixedOccurrences(state)
+          .filter(({ source }) => source === "timer")
+          .map(({ firedAt }) => firedAt),
+      );
+      if (nextFiringAt - now.epochMs < TEST_ALARM_CLEARANCE_MS) {
+        return { code: "alarmImminent" };
+      }
+      const firedAt = now.epochMs + TEST_ALARM_DELAY_MS;
+      const occurrence = createOccurrence("test", createId(), firedAt);
+      const { soundId, rampVolume } = nextAlarm ?? occurrence;
+      return updateActiveState(state, {
+        testOccurrence: { ...occurrence, soundId, rampVolume },
+      });
+    },
+  };
+}
+
+export function cancelTestAlarm(): Command {
+  return {
+    mode: "edit",
+    requiredKeys: ALARM_KEYS,
+    applyRule: (state) => updateActiveState(state, { testOccurrence: null }),
+  };
+}

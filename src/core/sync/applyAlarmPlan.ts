@@ -1,0 +1,67 @@
+import isEqual from "fast-deep-equal";
+
+import type { AlarmPlan, SystemAlarm } from "../../models/AlarmPlan";
+import { findById } from "../../models/StoredState";
+import type {
+  ScheduledSystemAlarm,
+  SystemAlarmScheduler,
+} from "../platform/SystemAlarmScheduler";
+import { settleAll } from "./settleAll";
+
+/** `endedThroughMs` advances on every run, which alone is no reason to write. */
+export async function storeAlarmPlan(
+  scheduler: SystemAlarmScheduler,
+  plan: AlarmPlan,
+  storedPlan: AlarmPlan | null,
+): Promise<void> {
+  const isCurrent =
+    storedPlan !== null &&
+    storedPlan.endedThroughMs <= plan.endedThroughMs &&
+    isEqual(plan, { ...storedPlan, endedThroughMs: plan.endedThroughMs });
+  if (!isCurrent) {
+    await scheduler.setAlarmPlan(plan);
+  }
+}
+
+/** Schedules what is missing, then silences and cancels what iOS should not hold. */
+export async function applyAlarmPlan(
+  scheduler: SystemAlarmScheduler,
+  plan: AlarmPlan,
+  scheduledAlarms: readonly ScheduledSystemAlarm[],
+): Promise<void> {
+  const missingAlarms = plan.alarms.filter(
+    ({ id }) => !findById(scheduledAlarms, id),
+  );
+  const failedAlarms: SystemAlarm[] = [];
+  await Promise.all(
+    missingAlarms.map((alarm) =>
+      scheduler.scheduleAlarm(alarm).catch(() => failedAlarms.push(alarm)),
+    ),
+  );
+  // Without its follow-up, silencing an alarm would leave only in-app audio.
+  const followUp = failedAlarms.find(({ role }) => role === "followUp");
+  if (followUp) {
+    await scheduler.scheduleAlarm(followUp);
+  }
+
+  await settleAll(
+    scheduledAlarms.map(async ({ id, isAlerting }) => {
+      const alarm = findById(plan.alarms, id);
+      if (!alarm) {
+        await scheduler.cancelAlarm(id);
+      } else if (isAlerting) {
+        await scheduler.stopAlarm(id);
+        // Stopping removes an alarm that does not repeat, but the plan has its id again.
+        if (alarm.schedule.kind === "once") {
+          await scheduler.scheduleAlarm(alarm);
+        }
+      }
+    }),
+  );
+  // iOS has an undocumented maximum count, so the cancellations may have made room.
+  await settleAll(
+    failedAlarms
+      .filter((alarm) => alarm !== followUp)
+      .map((alarm) => scheduler.scheduleAlarm(alarm)),
+  );
+}

@@ -1,0 +1,46 @@
+import { minutesInDay } from "date-fns/constants";
+
+import type { MonitoredActivity, WeeklyRange } from "../../models/BlockPlan";
+import { MAX_ACTIVITY_COUNT } from "../platform/ScreenTimeGate";
+
+/** Instants at which a group's status changes and no weekly range starts or ends. */
+export interface IrregularBoundaries {
+  liftInstants: number[];
+  shieldInstants: number[];
+}
+
+function createDailyActivity(range: WeeklyRange): MonitoredActivity {
+  const startMinute = range.startMinute % minutesInDay;
+  // A whole day needs only the callback at its start, and iOS refuses an empty interval.
+  const durationMin =
+    (range.endMinute - range.startMinute) % minutesInDay || 60;
+  const endMinute = (startMinute + durationMin) % minutesInDay;
+  const name = `daily.${startMinute}.${endMinute}`;
+  return { kind: "daily", name, startMinute, endMinute };
+}
+
+/**
+ * Plans the extension callbacks within the limit of iOS. The schedule limit leaves
+ * room for a timer, a pause and both sleep blocks. What does not fit is the latest
+ * return of a shield, which then happens at the next callback or foreground.
+ */
+export function planActivities(
+  weeklyRanges: readonly WeeklyRange[],
+  { liftInstants, shieldInstants }: IrregularBoundaries,
+): MonitoredActivity[] {
+  const createOnceActivities = (instants: number[]) =>
+    [...instants]
+      .sort((first, second) => first - second)
+      .map((endMs): MonitoredActivity => ({
+        kind: "once",
+        name: `once.${endMs}`,
+        endMs,
+      }));
+  const activities = [
+    ...weeklyRanges.map(createDailyActivity),
+    ...createOnceActivities(liftInstants),
+    ...createOnceActivities(shieldInstants),
+  ];
+  const activitiesByName = new Map(activities.map((item) => [item.name, item]));
+  return [...activitiesByName.values()].slice(0, MAX_ACTIVITY_COUNT);
+}
