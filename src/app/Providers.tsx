@@ -1,8 +1,4 @@
-import {
-  type createStore,
-  Provider as JotaiProvider,
-  useAtomValue,
-} from "jotai";
+import { Provider as JotaiProvider, useAtomValue } from "jotai";
 import type { PropsWithChildren } from "react";
 import { I18nextProvider } from "react-i18next";
 import { StatusBar, useColorScheme } from "react-native";
@@ -10,13 +6,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import type { AppStore } from "../atoms/createAppStore";
 import { appearanceAtom } from "../atoms/stateAtoms";
 import { i18n } from "../core/i18n/i18n";
 import { paperSettings } from "../ui/Icon";
 import { darkTheme, lightTheme } from "../ui/theme/theme";
 
 interface ProvidersProps extends PropsWithChildren {
-  store: ReturnType<typeof createStore>;
+  store: AppStore;
 }
 
 export function Providers({ store, children }: ProvidersProps) {
