@@ -5,6 +5,7 @@ module.exports = {
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   testPathIgnorePatterns: ["<rootDir>/test/e2e/"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/setUpJest.ts"],
   transformIgnorePatterns: [
     "node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|uuid|jotai))",
   ],
