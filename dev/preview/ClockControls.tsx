@@ -1,0 +1,94 @@
+import {
+  formatLocalDateTime,
+  parseLocalDateTime,
+} from "../phone/localDateTime";
+import type { SimulatedPhone } from "../phone/SimulatedPhone";
+import { getNextAlarmMs } from "../phone/system/alarmManager";
+
+const STEP_SECONDS = {
+  "+15 s": 15,
+  "+1 min": 60,
+  "+5 min": 300,
+  "+1 h": 3600,
+  "+1 day": 86_400,
+};
+
+const TIME_ZONES = [
+  "America/Los_Angeles",
+  "America/New_York",
+  "Europe/London",
+  "Europe/Berlin",
+  "Asia/Kolkata",
+  "Australia/Sydney",
+];
+
+export interface ControlProps {
+  phone: SimulatedPhone;
+  /** Marks the panel as busy until `action` has finished. */
+  runAction: (action: () => unknown) => void;
+}
+
+export function ClockControls({ phone, runAction }: ControlProps) {
+  const { state } = phone;
+  const nextAlarmMs = getNextAlarmMs(state);
+
+  function moveClock(form: FormData) {
+    const epochMs = parseLocalDateTime(
+      String(form.get("time")),
+      state.timeZone,
+    );
+    runAction(() =>
+      epochMs > state.epochMs
+        ? phone.advanceTo(epochMs)
+        : phone.setClock(epochMs),
+    );
+  }
+
+  return (
+    <fieldset>
+      <legend>Clock · {formatLocalDateTime(state).replace("T", " ")}</legend>
+      {Object.entries(STEP_SECONDS).map(([label, seconds]) => (
+        <button
+          key={label}
+          onClick={() => runAction(() => phone.advanceBy(seconds * 1000))}
+        >
+          {label}
+        </button>
+      ))}
+      <button
+        disabled={nextAlarmMs === Infinity}
+        onClick={() => runAction(() => phone.advanceTo(nextAlarmMs))}
+      >
+        Next alarm
+      </button>
+      <form
+        onSubmit={(event) => {
+          event.preventDefault();
+          moveClock(new FormData(event.currentTarget));
+        }}
+      >
+        <input
+          name="time"
+          type="datetime-local"
+          step={1}
+          required
+          aria-label="Date and time"
+        />
+        <button>Go</button>
+      </form>
+      <label className="row">
+        Time zone
+        <select
+          value={state.timeZone}
+          onChange={({ target }) =>
+            runAction(() => phone.setTimeZone(target.value))
+          }
+        >
+          {[...new Set([...TIME_ZONES, state.timeZone])].map((timeZone) => (
+            <option key={timeZone}>{timeZone}</option>
+          ))}
+        </select>
+      </label>
+    </fieldset>
+  );
+}
