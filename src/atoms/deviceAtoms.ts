@@ -16,3 +16,12 @@ export const syncReportAtom = atom(EMPTY_SYNC_REPORT);
 
 /** While true, `syncReportAtom` may describe an earlier state. */
 export const isSyncPendingAtom = atom(false);
+
+export const hasAlarmSyncFailedAtom = atom(
+  (get) => get(syncReportAtom).hasAlarmSyncFailed,
+);
+
+export const hasBlockSyncFailedAtom = atom((get) => {
+  const { hasPlanFailed, failedGroupIds } = get(syncReportAtom);
+  return hasPlanFailed || failedGroupIds.length > 0;
+});

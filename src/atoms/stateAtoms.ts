@@ -56,3 +56,7 @@ export const needsOnboardingAtom = atom((get) => {
     areKeysReadable(state, ["settings"]) && !state.settings.onboardingCompleted
   );
 });
+
+export const hasRevocationWarningAtom = atom(
+  (get) => get(storedStateAtom).activeState.hasRevocationWarning,
+);

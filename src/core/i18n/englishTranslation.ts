@@ -1,6 +1,7 @@
 import alarms from "./locales/en/alarms.json";
 import banners from "./locales/en/banners.json";
 import blocks from "./locales/en/blocks.json";
+import commands from "./locales/en/commands.json";
 import common from "./locales/en/common.json";
 import delivery from "./locales/en/delivery.json";
 import device from "./locales/en/device.json";
@@ -12,9 +13,11 @@ import passes from "./locales/en/passes.json";
 import permissions from "./locales/en/permissions.json";
 import refusals from "./locales/en/refusals.json";
 import ringing from "./locales/en/ringing.json";
+import selection from "./locales/en/selection.json";
 import settings from "./locales/en/settings.json";
 import sounds from "./locales/en/sounds.json";
 import stats from "./locales/en/stats.json";
+import tabs from "./locales/en/tabs.json";
 import time from "./locales/en/time.json";
 import timer from "./locales/en/timer.json";
 
@@ -23,6 +26,9 @@ export const englishTranslation = {
   banners,
   blocks,
   common,
+  tabs,
+  selection,
+  commands,
   delivery,
   device,
   docks,

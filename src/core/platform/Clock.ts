@@ -6,6 +6,6 @@ export interface Clock {
   getEpochMs(): number;
   /** The current IANA time zone name. */
   getTimeZone(): string;
-  /** `delayMs` is elapsed time, which a change of the clock does not affect. */
+  /** A change of the clock can shift a timeout, so restart it on foreground. */
   startTimeout(callback: () => void, delayMs: number): Unsubscribe;
 }

@@ -1,0 +1,43 @@
+import { useState } from "react";
+
+import { Dialog, type DialogProps } from "../ui/Dialog";
+
+export interface AsyncDialogOptions extends Pick<
+  DialogProps,
+  "title" | "message" | "icon" | "tone"
+> {
+  /** Without it the dialog only informs. */
+  confirmLabel?: string;
+  cancelLabel: string;
+}
+
+/** Shows a dialog from an async flow. The caller renders `dialog`. */
+export function useAsyncDialog() {
+  const [props, setProps] = useState<Omit<DialogProps, "visible">>();
+
+  /** Resolves to whether the user confirmed. */
+  function showDialog({
+    confirmLabel,
+    cancelLabel,
+    ...content
+  }: AsyncDialogOptions): Promise<boolean> {
+    return new Promise((resolve) => {
+      const close = (isConfirmed: boolean) => {
+        setProps(undefined);
+        resolve(isConfirmed);
+      };
+      setProps({
+        ...content,
+        onDismiss: () => close(false),
+        actions: [
+          ...(confirmLabel
+            ? [{ label: confirmLabel, onPress: () => close(true) }]
+            : []),
+          { label: cancelLabel, onPress: () => close(false) },
+        ],
+      });
+    });
+  }
+
+  return { showDialog, dialog: props && <Dialog visible {...props} /> };
+}

@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ScanError } from "../core/platform/DockReader";
+import { useDependencies } from "./useDependencies";
+
+export type ScanResult =
+  | { tagUid: string; cause?: undefined }
+  /** `cause` is a second line for the user if the reader itself is at fault. */
+  | { tagUid: null; cause?: string };
+
+export function useDockScan() {
+  const { t } = useTranslation();
+  const { dockReader } = useDependencies();
+  const [isScanning, setIsScanning] = useState(false);
+
+  async function scanTag(): Promise<ScanResult> {
+    setIsScanning(true);
+    try {
+      return { tagUid: await dockReader.scan() };
+    } catch (error) {
+      const failure = error instanceof ScanError ? error.failure : undefined;
+      return failure === "busy" || failure === "unsupported"
+        ? { tagUid: null, cause: t(`commands.scanFailure.${failure}`) }
+        : { tagUid: null };
+    } finally {
+      setIsScanning(false);
+    }
+  }
+
+  return { scanTag, isScanning };
+}
