@@ -125,6 +125,7 @@ export class AppProcess {
   ): Promise<Result> {
     const { callCounts } = this.device;
     callCounts.set(name, (callCounts.get(name) ?? 0) + 1);
+    this.device.totalCallCount += 1;
     this.device.callsUntilCrash -= 1;
     if (this.state.faults.failingCalls.includes(name)) {
       throw new Error(`Simulated failure of ${name}`);

@@ -17,6 +17,7 @@ export class Device {
     filePicker: new SystemSheet<null, SimulatedFile | null>(),
   };
   readonly callCounts = new Map<DeviceCallName, number>();
+  totalCallCount = 0;
   lastHaptic: HapticKind | null = null;
   /** How many more device calls take effect before the app crashes. */
   callsUntilCrash = Infinity;

@@ -4,6 +4,7 @@ import {
 } from "../phone/localDateTime";
 import type { SimulatedPhone } from "../phone/SimulatedPhone";
 import { getNextAlarmMs } from "../phone/system/alarmManager";
+import { waitForMacrotask } from "./startPhone";
 
 const STEP_SECONDS = {
   "+15 s": 15,
@@ -32,16 +33,14 @@ export function ClockControls({ phone, runAction }: ControlProps) {
   const { state } = phone;
   const nextAlarmMs = getNextAlarmMs(state);
 
-  function moveClock(form: FormData) {
-    const epochMs = parseLocalDateTime(
-      String(form.get("time")),
-      state.timeZone,
-    );
-    runAction(() =>
-      epochMs > state.epochMs
+  function moveClock(epochMs: number) {
+    runAction(async () => {
+      // During a click, React would render each countdown tick synchronously.
+      await waitForMacrotask();
+      await (epochMs >= state.epochMs
         ? phone.advanceTo(epochMs)
-        : phone.setClock(epochMs),
-    );
+        : phone.setClock(epochMs));
+    });
   }
 
   return (
@@ -50,21 +49,22 @@ export function ClockControls({ phone, runAction }: ControlProps) {
       {Object.entries(STEP_SECONDS).map(([label, seconds]) => (
         <button
           key={label}
-          onClick={() => runAction(() => phone.advanceBy(seconds * 1000))}
+          onClick={() => moveClock(state.epochMs + seconds * 1000)}
         >
           {label}
         </button>
       ))}
       <button
         disabled={nextAlarmMs === Infinity}
-        onClick={() => runAction(() => phone.advanceTo(nextAlarmMs))}
+        onClick={() => moveClock(nextAlarmMs)}
       >
         Next alarm
       </button>
       <form
         onSubmit={(event) => {
           event.preventDefault();
-          moveClock(new FormData(event.currentTarget));
+          const time = String(new FormData(event.currentTarget).get("time"));
+          moveClock(parseLocalDateTime(time, state.timeZone));
         }}
       >
         <input

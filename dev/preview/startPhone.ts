@@ -12,9 +12,10 @@ import {
 import { deletePickedFiles } from "./pickedFiles";
 
 export const TICK_INTERVAL_MS = 100;
+const IDLE_MICROTASK_COUNT = 50;
 
 /** Unlike setTimeout, a message has no minimum delay. */
-function waitForMacrotask(): Promise<void> {
+export function waitForMacrotask(): Promise<void> {
   return new Promise((resolve) => {
     const { port1, port2 } = new MessageChannel();
     port1.onmessage = () => {
@@ -23,6 +24,23 @@ function waitForMacrotask(): Promise<void> {
     };
     port2.postMessage(null);
   });
+}
+
+/**
+ * Skips the macrotask if the app starts no device call. React renders in
+ * macrotasks, so a jump of the clock would otherwise draw every countdown tick.
+ */
+function createSettle(getCallCount: () => number): () => Promise<void> {
+  let settledCallCount = 0;
+  return async () => {
+    for (let index = 0; index < IDLE_MICROTASK_COUNT; index += 1) {
+      await Promise.resolve();
+    }
+    if (getCallCount() !== settledCallCount) {
+      await waitForMacrotask();
+      settledCallCount = getCallCount();
+    }
+  };
 }
 
 function createFreshState() {
@@ -51,11 +69,14 @@ function runInRealTime(phone: SimulatedPhone): void {
 /** Restores the phone of the previous visit. A first visit is a fresh install. */
 export async function startPhone(): Promise<SimulatedPhone> {
   const savedPhone = loadPhone();
-  const phone = new SimulatedPhone(savedPhone?.state ?? createFreshState(), {
-    storage: browserKeyValueStore,
-    createTimePicker: createTimeWheel,
-    settle: waitForMacrotask,
-  });
+  const phone: SimulatedPhone = new SimulatedPhone(
+    savedPhone?.state ?? createFreshState(),
+    {
+      storage: browserKeyValueStore,
+      createTimePicker: createTimeWheel,
+      settle: createSettle(() => phone.device.totalCallCount),
+    },
+  );
   if (savedPhone?.savedAtMs) {
     await phone.advanceBy(Math.max(0, Date.now() - savedPhone.savedAtMs));
   }

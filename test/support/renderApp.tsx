@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
 
 import { createTimeWheel } from "../../dev/createTimeWheel";
 import { InstalledApp } from "../../dev/InstalledApp";
@@ -6,9 +12,9 @@ import type { Dock } from "../../src/models/Dock";
 import type { PhoneOptions } from "./createPhoneSeed";
 import { TestPhone } from "./createTestPhone";
 import { listWheelOptionNames } from "./listWheelOptionNames";
+import { MINUTE_MS, SECOND_MS } from "./time";
 
-const MIN_RENDER_INTERVAL_MS = 100;
-const MAX_RENDER_COUNT = 100;
+const LONG_ADVANCE_STEP_COUNT = 10;
 
 /** Wraps every action in `act`. */
 export class RenderedPhone extends TestPhone {
@@ -17,10 +23,10 @@ export class RenderedPhone extends TestPhone {
    * their next timeouts, without rendering every tick of a long countdown.
    */
   async advanceBy(durationMs: number): Promise<void> {
-    const stepMs = Math.max(
-      MIN_RENDER_INTERVAL_MS,
-      Math.ceil(durationMs / MAX_RENDER_COUNT),
-    );
+    const stepMs =
+      durationMs <= MINUTE_MS
+        ? SECOND_MS
+        : Math.ceil(durationMs / LONG_ADVANCE_STEP_COUNT);
     let remainingMs = durationMs;
     do {
       await super.advanceBy(Math.min(stepMs, remainingMs));
@@ -39,7 +45,8 @@ export class RenderedPhone extends TestPhone {
     dock: Pick<Dock, "tagUid">,
     buttonName: string | RegExp = "Scan dock",
   ): Promise<void> {
-    await fireEvent.press(screen.getByRole("button", { name: buttonName }));
+    // fireEvent would wait for an async handler, which waits for the tag.
+    await userEvent.press(screen.getByRole("button", { name: buttonName }));
     if (!this.device.sheets.scan.isOpen) {
       throw new Error(`Pressing the button ${buttonName} started no scan`);
     }

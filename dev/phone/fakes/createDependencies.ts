@@ -16,7 +16,7 @@ import { createSystemAlarmScheduler } from "./createSystemAlarmScheduler";
 export interface PhoneHost {
   storage: KeyValueStore;
   createTimePicker(localeSettings: LocaleSettings): TimePicker;
-  /** Resolves in a later macrotask, when all promise callbacks have run. */
+  /** Resolves when the app's promise callbacks have run. */
   settle(): Promise<void>;
 }
 
