@@ -1,0 +1,88 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+
+import { storedStateAtom } from "../../../atoms/stateAtoms";
+import { isBlockLockActive } from "../../../core/blocks/locks";
+import { setPassAllowance } from "../../../core/commands/settingsCommands";
+import { formatRefusal } from "../../../core/i18n/formatRefusal";
+import { countRemainingPasses } from "../../../core/passes/passes";
+import { getMonthInterval } from "../../../core/time/localMonth";
+import { useAsyncDialog } from "../../../hooks/useAsyncDialog";
+import { useCommand } from "../../../hooks/useCommand";
+import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { MAX_PASS_ALLOWANCE } from "../../../models/Settings";
+import { AppText } from "../../../ui/AppText";
+import { IconLabel } from "../../../ui/IconLabel";
+import { SegmentedControl } from "../../../ui/SegmentedControl";
+import { SettingCard } from "./SettingCard";
+
+const OPTIONS = Array.from({ length: MAX_PASS_ALLOWANCE + 1 }, (_, value) => ({
+  value,
+  label: String(value),
+}));
+
+export function PassAllowanceCard() {
+  const { t } = useTranslation();
+  const { formatMonthDay } = useFormatters();
+  const { runCommand, commandDialog } = useCommand();
+  const { showDialog, dialog } = useAsyncDialog();
+  const state = useAtomValue(storedStateAtom);
+  const now = useCurrentInstant(millisecondsInMinute);
+  const { passAllowance } = state.settings;
+  const isLocked = isBlockLockActive(state, now);
+
+  function confirmDecrease(nextAllowance: number) {
+    return showDialog({
+      icon: "lock-outline",
+      tone: "wake",
+      title: t("settings.passAllowance.confirmTitle", {
+        passAllowance: nextAllowance,
+      }),
+      message: t("settings.passAllowance.confirmMessage"),
+      confirmLabel: t("settings.passAllowance.confirm"),
+      cancelLabel: t("common.cancel"),
+    });
+  }
+
+  async function changeAllowance(nextAllowance: number) {
+    const isIrreversible = isLocked && nextAllowance < passAllowance;
+    if (!isIrreversible || (await confirmDecrease(nextAllowance))) {
+      await runCommand(setPassAllowance(nextAllowance));
+    }
+  }
+
+  return (
+    <SettingCard
+      icon="ticket-outline"
+      title={t("settings.passAllowance.title")}
+      description={t("settings.passAllowance.description")}
+    >
+      <SegmentedControl
+        accessibilityLabel={t("settings.passAllowance.title")}
+        options={OPTIONS}
+        value={passAllowance}
+        onChange={changeAllowance}
+      />
+      <AppText centered variant="secondary">
+        {passAllowance === 0
+          ? t("settings.passAllowance.none")
+          : t("settings.passAllowance.remaining", {
+              remainingCount: countRemainingPasses(state, now),
+              passAllowance,
+              renewalDate: formatMonthDay(getMonthInterval(now).endMs),
+            })}
+      </AppText>
+      {isLocked && (
+        <IconLabel
+          icon="lock-outline"
+          color="wake"
+          label={formatRefusal({ code: "allowanceLocked" })}
+        />
+      )}
+      {dialog}
+      {commandDialog}
+    </SettingCard>
+  );
+}
