@@ -9,8 +9,9 @@ import {
 import { readPlist, readText } from "./projectFiles";
 
 export const projectText = readText("Daydock.xcodeproj/project.pbxproj");
-export const { objects, rootObject } = parseProject(projectText);
-const project = objects[rootObject];
+const parsedProject = parseProject(projectText);
+export const { objects } = parsedProject;
+const project = objects[parsedProject.rootObject];
 
 function listFileReferences(id: string, directory: string) {
   const { children, path = "", sourceTree } = objects[id];
