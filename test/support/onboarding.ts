@@ -47,6 +47,6 @@ export async function completeOnboarding(
   }
   await pressButtons(phone, "Pair a dock");
   await phone.presentTag(dock.tagUid);
-  await fireEvent.changeText(screen.getByLabelText("Name"), dock.name);
+  await fireEvent.changeText(screen.getByLabelText("Dock name"), dock.name);
   await pressButtons(phone, "Save", "Get started");
 }
