@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   type NavigationAction,
   useNavigation,
   usePreventRemove,
@@ -28,9 +29,9 @@ export function useDiscardGuard(isDirty: boolean) {
     }
   });
 
-  function leaveScreen() {
+  function leaveScreen(action: NavigationAction = CommonActions.goBack()) {
     isLeaving.current = true;
-    navigation.goBack();
+    navigation.dispatch(action);
   }
 
   const discardDialog = pendingAction && (
