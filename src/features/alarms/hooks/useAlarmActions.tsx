@@ -1,0 +1,142 @@
+import { useStore } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { v4 as createId } from "uuid";
+
+import { permissionsAtom } from "../../../atoms/deviceAtoms";
+import { requestPermissionAtom } from "../../../atoms/permissionAtoms";
+import { alarmsAtom, storedStateAtom } from "../../../atoms/stateAtoms";
+import {
+  deleteAlarm,
+  saveAlarm,
+  setAlarmEnabled,
+} from "../../../core/commands/alarmCommands";
+import type { Command } from "../../../core/commands/Command";
+import { findGroupBlockedByCommand } from "../../../core/commands/findGroupBlockedByCommand";
+import {
+  skipNextOccurrence,
+  undoSkip,
+} from "../../../core/commands/occurrenceCommands";
+import { readCurrentInstant } from "../../../core/time/readCurrentInstant";
+import { useAsyncDialog } from "../../../hooks/useAsyncDialog";
+import { useCommand } from "../../../hooks/useCommand";
+import { useDependencies } from "../../../hooks/useDependencies";
+import { useExclusiveTask } from "../../../hooks/useExclusiveTask";
+import type { Alarm, AlarmInput } from "../../../models/Alarm";
+import { findById } from "../../../models/StoredState";
+import { DeleteAlarmDialog } from "../components/DeleteAlarmDialog";
+
+const ALARM_PERMISSIONS = ["notifications", "systemAlarms"] as const;
+
+export type AlarmActions = ReturnType<typeof useAlarmActions>["actions"];
+
+/**
+ * Runs the alarm commands with their prompts and confirmations. The caller renders
+ * `actionDialogs`. `onComplete` is called after a save or a deletion.
+ */
+export function useAlarmActions(onComplete?: () => void) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { appLifecycle, clock } = useDependencies();
+  const { runCommand, commandDialog } = useCommand();
+  const { showDialog, dialog } = useAsyncDialog();
+  const { runTask } = useExclusiveTask();
+  const [alarmToDelete, setAlarmToDelete] = useState<Alarm>();
+
+  async function requestPermissions() {
+    for (const name of ALARM_PERMISSIONS) {
+      if (store.get(permissionsAtom)[name] === "notDetermined") {
+        await store.set(requestPermissionAtom, name);
+      }
+    }
+  }
+
+  /** Asks first if `command` starts a sleep block, which makes the alarm read-only. */
+  async function runWithConfirmation(alarmId: string, command: Command) {
+    const group = findGroupBlockedByCommand(
+      store.get(storedStateAtom),
+      command,
+      alarmId,
+      {
+        now: readCurrentInstant(clock),
+        createId,
+        permissions: store.get(permissionsAtom),
+        scannedTagUid: null,
+      },
+    );
+    const isConfirmed =
+      !group ||
+      (await showDialog({
+        icon: "shield-moon-outline",
+        title: t("alarms.sleepBlock.confirm.title", { groupName: group.name }),
+        message: t("alarms.sleepBlock.confirm.message"),
+        confirmLabel: t("alarms.sleepBlock.confirm.button"),
+        cancelLabel: t("common.cancel"),
+      }));
+    return isConfirmed && (await runCommand(command)) !== undefined;
+  }
+
+  async function explainSavedOff() {
+    const shouldOpenSettings = await showDialog({
+      icon: "bell-off-outline",
+      tone: "wake",
+      title: t("alarms.savedOff.title"),
+      message: t("alarms.savedOff.message"),
+      confirmLabel: t("common.openSettings"),
+      cancelLabel: t("common.ok"),
+    });
+    if (shouldOpenSettings) {
+      await appLifecycle.openSystemSettings();
+    }
+  }
+
+  async function saveInput(input: AlarmInput) {
+    await requestPermissions();
+    if (await runWithConfirmation(input.id, saveAlarm(input))) {
+      if (!findById(store.get(alarmsAtom), input.id)?.enabled) {
+        await explainSavedOff();
+      }
+      onComplete?.();
+    }
+  }
+
+  async function setEnabled(alarmId: string, enabled: boolean) {
+    if (enabled) {
+      await requestPermissions();
+    }
+    await runWithConfirmation(alarmId, setAlarmEnabled(alarmId, enabled));
+  }
+
+  async function confirmDeletion(alarmId: string) {
+    setAlarmToDelete(undefined);
+    if (await runCommand(deleteAlarm(alarmId))) {
+      onComplete?.();
+    }
+  }
+
+  const actions = {
+    saveAlarm: (input: AlarmInput) => runTask(() => saveInput(input)),
+    toggleAlarm: ({ id, enabled }: Alarm) =>
+      runTask(() => setEnabled(id, !enabled)),
+    skipNext: ({ id }: Alarm) => runCommand(skipNextOccurrence(id)),
+    undoSkip: ({ id }: Alarm) =>
+      runTask(() => runWithConfirmation(id, undoSkip(id))),
+    requestDeletion: (alarm: Alarm) => setAlarmToDelete(alarm),
+  };
+
+  const actionDialogs = (
+    <>
+      {dialog}
+      {commandDialog}
+      {alarmToDelete && (
+        <DeleteAlarmDialog
+          alarm={alarmToDelete}
+          onConfirm={() => confirmDeletion(alarmToDelete.id)}
+          onCancel={() => setAlarmToDelete(undefined)}
+        />
+      )}
+    </>
+  );
+
+  return { actions, actionDialogs };
+}

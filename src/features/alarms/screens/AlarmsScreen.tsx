@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import { atom, useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+
+import { alarmsAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
+import { getMinuteOfDay } from "../../../core/time/getNextOccurrence";
+import { MAX_ALARM_COUNT } from "../../../models/Alarm";
+import { Card } from "../../../ui/Card";
+import { EmptyState } from "../../../ui/EmptyState";
+import { IconButton } from "../../../ui/IconButton";
+import { SunriseIllustration } from "../../../ui/SunriseIllustration";
+import { TabScreen } from "../../../ui/TabScreen";
+import { spacing } from "../../../ui/theme/spacing";
+import { AlarmCard } from "../components/AlarmCard";
+import { AlarmListHeader } from "../components/AlarmListHeader";
+import { useAlarmActions } from "../hooks/useAlarmActions";
+
+const sortedAlarmsAtom = atom((get) =>
+  [...get(alarmsAtom)].sort(
+    (first, second) => getMinuteOfDay(first) - getMinuteOfDay(second),
+  ),
+);
+
+export function AlarmsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const alarms = useAtomValue(sortedAlarmsAtom);
+  const isReadable = !useAtomValue(unreadableKeysAtom).includes("alarms");
+  const { actions, actionDialogs } = useAlarmActions();
+  const addAlarm = () => navigation.navigate("AlarmEditor");
+
+  const emptyState = (
+    <Card>
+      <EmptyState
+        illustration={<SunriseIllustration />}
+        title={t("alarms.empty.title")}
+        message={t("alarms.empty.message")}
+        action={{ label: t("alarms.add"), icon: "plus", onPress: addAlarm }}
+      />
+    </Card>
+  );
+
+  return (
+    <TabScreen
+      title={t("alarms.title")}
+      scrollable={false}
+      onOpenSettings={() => navigation.navigate("Settings")}
+      actions={
+        alarms.length > 0 && (
+          <IconButton
+            icon="plus"
+            variant="primary"
+            accessibilityLabel={t("alarms.add")}
+            disabled={alarms.length >= MAX_ALARM_COUNT}
+            onPress={addAlarm}
+          />
+        )
+      }
+    >
+      <FlatList
+        data={alarms}
+        renderItem={({ item: alarm }) => (
+          <AlarmCard
+            alarm={alarm}
+            actions={actions}
+            onPress={() =>
+              navigation.navigate("AlarmEditor", { alarmId: alarm.id })
+            }
+          />
+        )}
+        ListHeaderComponent={AlarmListHeader}
+        ListEmptyComponent={isReadable ? emptyState : undefined}
+        showsVerticalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+      {actionDialogs}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Moves the screen's bottom padding inside, so that cards scroll up to the tab bar.
+  list: { marginBottom: -spacing.md },
+  content: { gap: spacing.md, paddingBottom: spacing.md },
+});
