@@ -1,8 +1,9 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { isLaunchedAtom, isRingingAtom } from "../atoms/stateAtoms";
+import { dismissalSummaryAtom } from "../features/ringing/dismissalSummaryAtom";
 import { useAppTheme } from "../ui/theme/theme";
 import { MainStack } from "./MainStack";
 import { NavigationLayer } from "./NavigationLayer";
@@ -10,21 +11,25 @@ import { RingingLayer } from "./RingingLayer";
 
 function NavigationLayers() {
   const isRinging = useAtomValue(isRingingAtom);
+  const isConfirming = useAtomValue(dismissalSummaryAtom) !== null;
+  const showsRingingLayer = isRinging || isConfirming;
   // A launch into Ringing renders nothing else. Once mounted, the main layer stays,
   // so that an alarm does not discard a half-filled form.
-  const [isMainMounted, setIsMainMounted] = useState(!isRinging);
-  if (!isRinging && !isMainMounted) {
-    setIsMainMounted(true);
+  const [isMainNeeded, setIsMainNeeded] = useState(!isRinging);
+  if (!isRinging && !isMainNeeded) {
+    setIsMainNeeded(true);
   }
+  // Deferred, so that mounting it does not delay the render that stops the sound.
+  const isMainMounted = useDeferredValue(isMainNeeded);
 
   return (
     <>
       {isMainMounted && (
-        <NavigationLayer isCovered={isRinging}>
+        <NavigationLayer isCovered={showsRingingLayer}>
           <MainStack />
         </NavigationLayer>
       )}
-      {isRinging && <RingingLayer />}
+      {showsRingingLayer && <RingingLayer />}
     </>
   );
 }

@@ -1,0 +1,88 @@
+import type { PreviewPhone } from "../../../test/e2e/support/PreviewPhone";
+import {
+  buildAlarm,
+  buildGroup,
+  buildOccurrence,
+  deskDock,
+  hallDock,
+  type StateOverrides,
+} from "../../../test/support/builders";
+import type { Scene } from "../Scene";
+
+const hallAlarm = buildAlarm({ acceptedDockIds: [hallDock.id] });
+const deskAlarm = buildAlarm({
+  id: "alarm-2",
+  label: "Stand-up",
+  acceptedDockIds: [deskDock.id],
+});
+
+function createOptions(state: StateOverrides = {}) {
+  return {
+    now: "05:59",
+    state: { docks: [hallDock, deskDock], alarms: [hallAlarm], ...state },
+  };
+}
+
+function ringAlarm(phone: PreviewPhone) {
+  return phone.advanceTo("06:01:12");
+}
+
+async function pressScan(phone: PreviewPhone) {
+  await ringAlarm(phone);
+  await phone.screen.getByRole("button", { name: "Scan dock" }).click();
+}
+
+async function scanHall(phone: PreviewPhone) {
+  await pressScan(phone);
+  await phone.presentTag("Hall");
+}
+
+export const scenes: Scene[] = [
+  { name: "dock", options: createOptions(), prepare: ringAlarm },
+  {
+    name: "plain",
+    options: createOptions({ alarms: [buildAlarm({ requireDock: false })] }),
+    prepare: ringAlarm,
+  },
+  {
+    name: "overlapping",
+    options: createOptions({ alarms: [hallAlarm, deskAlarm] }),
+    prepare: ringAlarm,
+  },
+  {
+    name: "partial-scan",
+    options: createOptions({ alarms: [hallAlarm, deskAlarm] }),
+    prepare: scanHall,
+  },
+  {
+    name: "reader-unsupported",
+    options: { ...createOptions(), settings: { isNfcSupported: false } },
+    prepare: pressScan,
+  },
+  {
+    name: "timer-with-unreadable-data",
+    options: {
+      ...createOptions({
+        alarms: [],
+        unreadableKeys: ["sounds"],
+        activeState: {
+          ringingOccurrences: [buildOccurrence({ source: "timer", label: "" })],
+        },
+      }),
+      now: "06:01",
+    },
+  },
+  {
+    name: "confirmation",
+    options: createOptions({
+      blockGroups: [buildGroup()],
+      alarms: [
+        {
+          ...hallAlarm,
+          sleepBlock: { groupId: "social", bedtimeMin: 60, extraMin: 30 },
+        },
+      ],
+    }),
+    prepare: scanHall,
+  },
+];

@@ -1,0 +1,89 @@
+import { useAtomValue } from "jotai";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { permissionsAtom } from "../../../atoms/deviceAtoms";
+import { docksAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
+import { LostDockLink } from "../../../components/LostDockLink";
+import { StorageBanner } from "../../../components/StorageBanner";
+import { validateDockCount } from "../../../core/docks/docks";
+import { formatRefusal } from "../../../core/i18n/formatRefusal";
+import type { ScreenProps } from "../../../hooks/routes";
+import { useDockPairing } from "../../../hooks/useDockPairing";
+import { Banner } from "../../../ui/Banner";
+import { Button } from "../../../ui/Button";
+import { DockIllustration } from "../../../ui/DockIllustration";
+import { EmptyState } from "../../../ui/EmptyState";
+import { Column } from "../../../ui/layout";
+import { StackScreen } from "../../../ui/StackScreen";
+import { DockList } from "../components/DockList";
+
+export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
+  const { t } = useTranslation();
+  const docks = useAtomValue(docksAtom);
+  const areDocksReadable = !useAtomValue(unreadableKeysAtom).includes("docks");
+  const { dockReadingSupported } = useAtomValue(permissionsAtom);
+  const startsPairing = route.params?.startsPairing === true;
+  const { startPairing, isScanning, pairingDialog } = useDockPairing({
+    onPaired: startsPairing ? navigation.goBack : undefined,
+  });
+  const limitRefusal = validateDockCount(docks);
+  const canPair = areDocksReadable && !limitRefusal && dockReadingSupported;
+
+  const hasStartedRef = useRef(false);
+  useEffect(() => {
+    if (startsPairing && canPair && !hasStartedRef.current) {
+      hasStartedRef.current = true;
+      void startPairing();
+    }
+  }, [canPair, startPairing, startsPairing]);
+
+  const footer = (
+    <>
+      {limitRefusal && (
+        <Banner severity="info" message={formatRefusal(limitRefusal)} />
+      )}
+      <Button
+        icon="plus"
+        label={t("docks.pairNew")}
+        disabled={!canPair}
+        loading={isScanning}
+        onPress={startPairing}
+      />
+      <LostDockLink />
+    </>
+  );
+
+  return (
+    <StackScreen
+      title={t("docks.title")}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <StorageBanner />
+      {!dockReadingSupported && (
+        <Banner
+          title={t("commands.scanFailure.unsupported")}
+          message={t("docks.unsupported")}
+        />
+      )}
+      {docks.length > 0 && <DockList docks={docks} />}
+      {docks.length === 0 && areDocksReadable && (
+        <Column grow justify="center">
+          <EmptyState
+            illustration={
+              <DockIllustration
+                tone="neutral"
+                size={200}
+                pulsing={isScanning}
+              />
+            }
+            title={t("docks.empty.title")}
+            message={t("docks.empty.message")}
+          />
+        </Column>
+      )}
+      {pairingDialog}
+    </StackScreen>
+  );
+}
