@@ -4,6 +4,7 @@ import {
   type StyleProp,
   StyleSheet,
   View,
+  type ViewProps,
   type ViewStyle,
 } from "react-native";
 
@@ -26,7 +27,8 @@ const GRADIENT_COLORS = {
  * VoiceOver cannot reach a control inside a button, so a card with `onPress`
  * takes its other controls through `cornerControl` and `footer`.
  */
-interface CardProps extends AccessibilityProps {
+interface CardProps
+  extends AccessibilityProps, Pick<ViewProps, "onAccessibilityAction"> {
   children: ReactNode;
   variant?: "plain" | "wake" | "block";
   gap?: SpacingName;
