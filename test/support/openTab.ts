@@ -1,0 +1,12 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { TabParamList } from "../../src/hooks/routes";
+
+export async function openTab(name: keyof TabParamList): Promise<void> {
+  const tab = screen.getByRole("button", { name });
+  // Paper's bar ignores touches until its first layout, which Jest never reports.
+  await fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 80 } },
+  });
+  await fireEvent.press(tab);
+}
