@@ -1,0 +1,45 @@
+import type { ComponentProps } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "../../../ui/AppText";
+import type { ButtonAction } from "../../../ui/Button";
+import { IconLabel } from "../../../ui/IconLabel";
+import { Row } from "../../../ui/layout";
+import { MIN_TOUCH_SIZE, radius, spacing } from "../../../ui/theme/spacing";
+import { Touchable } from "../../../ui/Touchable";
+
+interface DetailRowProps extends ComponentProps<typeof IconLabel> {
+  action?: Pick<ButtonAction, "label" | "accessibilityLabel" | "onPress">;
+}
+
+/** One fact about the next alarm, with an optional link. */
+export function DetailRow({ action, ...labelProps }: DetailRowProps) {
+  return (
+    <Row justify="space-between" gap="none" style={styles.row}>
+      <IconLabel {...labelProps} />
+      {action && (
+        <Touchable
+          aria-label={action.accessibilityLabel ?? action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <AppText variant="label" color="primary">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE },
+  // The negative margin aligns the text of the 44-point target with the card's edge.
+  action: {
+    justifyContent: "center",
+    maxWidth: "50%",
+    marginRight: -spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { canDismissEarly } from "../../../core/alarms/earlyDismissal";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { Dialog } from "../../../ui/Dialog";
+import { ShortcutCard } from "../../../ui/ShortcutCard";
+import { useNextAlarmStatus } from "../hooks/useNextAlarmStatus";
+import { NextAlarmDetails, type NextAlarmProps } from "./NextAlarmDetails";
+
+/** The next alarm during a block or a timer. Its details open in a dialog. */
+export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCountdown, formatTimeAndDay } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const status = useNextAlarmStatus(alarm);
+  const { now, readiness, hasProblem, testFiringAt } = status;
+  const title = formatTimeAndDay(alarm.nextFireAt, now);
+  const description = [t("home.nextAlarm.title"), alarm.label]
+    .filter(Boolean)
+    .join(" · ");
+  const closeDialog = () => setIsOpen(false);
+
+  function formatSubtitle() {
+    if (testFiringAt !== null) {
+      return t("home.testAlarm.countdown", {
+        countdown: formatCountdown(testFiringAt - now.epochMs),
+      });
+    }
+    if (hasProblem) {
+      return t(`home.readiness.${readiness}`);
+    }
+    return canDismissEarly(alarm, now.epochMs)
+      ? t("home.alreadyUp.rowSubtitle")
+      : description;
+  }
+
+  function editAlarm() {
+    closeDialog();
+    navigation.navigate("AlarmEditor", { alarmId: alarm.id });
+  }
+
+  function dismissEarly() {
+    closeDialog();
+    onDismissEarly();
+  }
+
+  return (
+    <>
+      <ShortcutCard
+        icon={hasProblem ? "alert-outline" : "weather-sunset-up"}
+        tone={hasProblem ? "error" : "wake"}
+        title={title}
+        subtitle={formatSubtitle()}
+        onPress={() => setIsOpen(true)}
+      />
+      <Dialog
+        visible={isOpen}
+        icon="weather-sunset-up"
+        tone="wake"
+        title={title}
+        message={description}
+        actions={[
+          {
+            label: t("home.nextAlarm.edit"),
+            variant: "tonal",
+            onPress: editAlarm,
+          },
+          { label: t("common.close"), onPress: closeDialog },
+        ]}
+        onDismiss={closeDialog}
+      >
+        <NextAlarmDetails
+          alarm={alarm}
+          status={status}
+          onDismissEarly={dismissEarly}
+        />
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ComponentProps } from "react";
+import { StyleSheet } from "react-native";
+
+import { EmptyState } from "../../../ui/EmptyState";
+import { Column } from "../../../ui/layout";
+import { spacing } from "../../../ui/theme/spacing";
+
+export function CenteredEmptyState(props: ComponentProps<typeof EmptyState>) {
+  return (
+    <Column grow justify="center" style={styles.container}>
+      <EmptyState {...props} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: spacing.xl },
+});
