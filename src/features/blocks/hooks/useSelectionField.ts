@@ -1,0 +1,63 @@
+import { useAtomValue, useSetAtom } from "jotai";
+import { useEffect, useState } from "react";
+import { useController, useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { permissionsAtom } from "../../../atoms/deviceAtoms";
+import { requestPermissionAtom } from "../../../atoms/permissionAtoms";
+import {
+  formatFieldError,
+  formatRefusal,
+} from "../../../core/i18n/formatRefusal";
+import { useDependencies } from "../../../hooks/useDependencies";
+import { useExclusiveTask } from "../../../hooks/useExclusiveTask";
+import type { GroupFormValues } from "../groupForm";
+
+/** Connects the form's `selection` to the system picker. */
+export function useSelectionField() {
+  const { t } = useTranslation();
+  const { screenTimeGate } = useDependencies();
+  const { screenTime: permissionStatus } = useAtomValue(permissionsAtom);
+  const requestPermission = useSetAtom(requestPermissionAtom);
+  const { runTask } = useExclusiveTask();
+  const { control, setValue, trigger } = useFormContext<GroupFormValues>();
+  const { field, fieldState } = useController({ control, name: "selection" });
+  const [pickerError, setPickerError] = useState<string>();
+
+  // A revocation invalidates the token of the draft too, which would shield nothing.
+  useEffect(() => {
+    if (permissionStatus === "denied") {
+      setValue("selection", null);
+    }
+  }, [permissionStatus, setValue]);
+
+  async function pickSelection() {
+    Keyboard.dismiss();
+    setPickerError(undefined);
+    const status =
+      permissionStatus === "notDetermined"
+        ? await requestPermission("screenTime")
+        : permissionStatus;
+    if (status !== "granted") {
+      setPickerError(formatRefusal({ code: "screenTimeRequired" }));
+      return;
+    }
+    try {
+      const token = field.value?.token ?? null;
+      const selection = await screenTimeGate.pickSelection(token);
+      if (selection) {
+        field.onChange(selection);
+        await trigger("selection");
+      }
+    } catch {
+      setPickerError(t("blocks.editor.pickerFailed"));
+    }
+  }
+
+  return {
+    selection: field.value,
+    error: pickerError ?? formatFieldError(fieldState.error),
+    openPicker: () => runTask(pickSelection),
+  };
+}

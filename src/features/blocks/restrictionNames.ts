@@ -1,0 +1,6 @@
+export const RESTRICTION_NAMES = [
+  "denyRemoval",
+  "denyInstall",
+  "denyPurchases",
+  "denyMature",
+] as const;
