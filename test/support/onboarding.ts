@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import type { Dock } from "../../src/models/Dock";
 import type { PermissionName } from "../../src/models/Permissions";
@@ -23,7 +23,7 @@ export async function pressButtons(
   ...buttonNames: string[]
 ): Promise<void> {
   for (const name of buttonNames) {
-    await fireEvent.press(screen.getByRole("button", { name }));
+    await userEvent.press(screen.getByRole("button", { name }));
     await phone.settle();
   }
 }
