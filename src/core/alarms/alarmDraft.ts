@@ -9,8 +9,8 @@ import {
 } from "../../models/Alarm";
 import { labelInputSchema } from "../../models/fields";
 import type { StoredState } from "../../models/StoredState";
+import { needsPairing } from "../docks/needsPairing";
 import { DEFAULT_SOUND } from "../sounds/builtInSounds";
-import { areKeysReadable } from "../storage/storageKeys";
 import { getMinuteOfDay, getNextOccurrence } from "../time/getNextOccurrence";
 import type { ZonedInstant } from "../time/localTime";
 
@@ -56,11 +56,6 @@ export function createSleepBlock(
     (getMinuteOfDay(draft) - DEFAULT_SLEEP_MINUTES + minutesInDay) %
     minutesInDay;
   return { groupId, bedtimeMin, extraMin: 0 };
-}
-
-/** Unreadable docks are not absent docks. */
-export function needsPairing(state: StoredState): boolean {
-  return state.docks.length === 0 && areKeysReadable(state, ["docks"]);
 }
 
 /** Returns the first unmet precondition of a sleep block, or null. */

@@ -1,17 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { storedStateAtom } from "../../../atoms/stateAtoms";
-import {
-  findSleepBlockPrecondition,
-  needsPairing,
-} from "../../../core/alarms/alarmDraft";
+import { DockSwitchRow } from "../../../components/DockSwitchRow";
+import { PairDockRow } from "../../../components/PairDockRow";
+import { findSleepBlockPrecondition } from "../../../core/alarms/alarmDraft";
+import { needsPairing } from "../../../core/docks/needsPairing";
 import { findById } from "../../../models/StoredState";
-import { DOCK_ICON } from "../../../ui/Icon";
 import { ListSection } from "../../../ui/ListSection";
-import { ActionRow, NavigationRow, SwitchRow } from "../../../ui/rows";
+import { NavigationRow } from "../../../ui/rows";
 import { useAcceptedDocksLabel } from "../hooks/useAcceptedDocksLabel";
 import type { DraftProps } from "../hooks/useAlarmForm";
 import { AcceptedDocksDialog } from "./AcceptedDocksDialog";
@@ -28,37 +26,24 @@ export function DockSection({
   onOpenSleepBlock,
 }: DockSectionProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const state = useAtomValue(storedStateAtom);
   const acceptedDocksLabel = useAcceptedDocksLabel(draft.acceptedDockIds);
   const [isChoosingDocks, setIsChoosingDocks] = useState(false);
-  const isUnpaired = needsPairing(state);
   const precondition = findSleepBlockPrecondition(state, draft);
-  const sleepGroup = findById(
-    state.blockGroups,
-    draft.sleepBlock?.groupId ?? null,
-  );
+  const sleepBlockValue =
+    findById(state.blockGroups, draft.sleepBlock?.groupId ?? null)?.name ??
+    t("alarms.sleepBlock.off");
 
   return (
     <>
       <ListSection header={t("alarms.editor.gettingUp")}>
-        <SwitchRow
-          icon={DOCK_ICON}
+        <DockSwitchRow
           title={t("alarms.editor.requireDock")}
-          hint={isUnpaired ? t("alarms.editor.pairingHint") : undefined}
           value={draft.requireDock}
-          disabled={disabled || isUnpaired}
+          disabled={disabled}
           onValueChange={(requireDock) => onChange({ requireDock })}
         />
-        {isUnpaired && (
-          <ActionRow
-            icon="plus"
-            title={t("alarms.editor.pairDock")}
-            onPress={() =>
-              navigation.navigate("Docks", { startsPairing: true })
-            }
-          />
-        )}
+        {needsPairing(state) && <PairDockRow />}
         {draft.requireDock && (
           <NavigationRow
             icon="map-marker-outline"
@@ -71,7 +56,7 @@ export function DockSection({
         <NavigationRow
           icon="shield-moon-outline"
           title={t("alarms.sleepBlock.title")}
-          value={sleepGroup?.name ?? t("alarms.sleepBlock.off")}
+          value={precondition ? undefined : sleepBlockValue}
           hint={
             precondition
               ? t(`alarms.sleepBlock.unavailable.${precondition}`)

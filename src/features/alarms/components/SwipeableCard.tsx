@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -30,6 +30,7 @@ interface SwipeableCardProps {
 /** A swipe to the left reveals `actions`. */
 export function SwipeableCard({ actions, children }: SwipeableCardProps) {
   const { colors } = useAppTheme();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function renderActions(swipeable: SwipeableMethods) {
     return (
@@ -65,18 +66,22 @@ export function SwipeableCard({ actions, children }: SwipeableCardProps) {
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
       renderRightActions={(_progress, _translation, swipeable) =>
         renderActions(swipeable)
       }
     >
-      {children}
+      <View style={isSwiped && styles.swiped}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { borderRadius: radius.card },
+  // The release that ends a swipe must not press the card.
+  swiped: { pointerEvents: "none" },
   actions: { paddingLeft: spacing.sm },
   action: {
     width: 88,

@@ -36,6 +36,7 @@ export function AlarmEditorScreen({
   const { actions, actionDialogs } = useAlarmActions(() =>
     leaveScreen(StackActions.popTo("Tabs", { screen: "Alarms" })),
   );
+  const editorTitle = t(`alarms.editor.${alarmId ? "editTitle" : "newTitle"}`);
   const draftProps = { draft, onChange: updateDraft };
   const sectionProps = { ...draftProps, disabled: isReadOnly };
 
@@ -47,7 +48,7 @@ export function AlarmEditorScreen({
   function renderForm(openPage: (page: EditorPage) => void) {
     return (
       <StackScreen
-        title={t(`alarms.editor.${alarmId ? "editTitle" : "newTitle"}`)}
+        title={isReadOnly ? t("alarms.untitled") : editorTitle}
         backVariant={isReadOnly ? "close" : "cancel"}
         onBack={navigation.goBack}
         action={
