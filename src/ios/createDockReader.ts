@@ -52,23 +52,18 @@ function connectTag(timeoutMs: number): Promise<unknown> {
 }
 
 async function readTagUid(timeoutMs: number): Promise<string> {
-  try {
-    await connectTag(timeoutMs);
-    const tag = await NfcManager.getTag({ readNdef: false });
-    if (!tag?.id) {
-      throw new NfcError.TagNotConnected();
-    }
-    return tag.id;
-  } finally {
-    // The library refuses a new session until this one has closed.
-    await NfcManager.cancelTechnologyRequest();
+  await connectTag(timeoutMs);
+  const tag = await NfcManager.getTag({ readNdef: false });
+  if (!tag?.id) {
+    throw new NfcError.TagNotConnected();
   }
+  return tag.id;
 }
 
-async function readTagUidWithRetry(timeoutMs: number): Promise<string> {
+async function retryWhileBusy(scan: () => Promise<string>): Promise<string> {
   for (let retryCount = 0; ; retryCount++) {
     try {
-      return await readTagUid(timeoutMs);
+      return await scan();
     } catch (error) {
       const isBusy = error instanceof NfcError.SystemBusy;
       if (!isBusy || retryCount === MAX_BUSY_RETRY_COUNT) {
@@ -83,6 +78,18 @@ async function readTagUidWithRetry(timeoutMs: number): Promise<string> {
 
 export function createDockReader(): DockReader {
   let isScanning = false;
+  let sessionClosePromise: Promise<unknown> = Promise.resolve();
+
+  async function runSession(timeoutMs: number): Promise<string> {
+    // The library refuses a new session until the previous one has closed.
+    await sessionClosePromise;
+    try {
+      return await readTagUid(timeoutMs);
+    } finally {
+      // Not awaited: closing takes about 2 s, during which the alarm would ring on.
+      sessionClosePromise = NfcManager.cancelTechnologyRequest();
+    }
+  }
 
   return {
     isSupported,
@@ -97,7 +104,7 @@ export function createDockReader(): DockReader {
         if (!(await isSupported())) {
           throw new NfcError.UnsupportedFeature();
         }
-        return await readTagUidWithRetry(timeoutMs);
+        return await retryWhileBusy(() => runSession(timeoutMs));
       } catch (error) {
         throw new ScanError(getScanFailure(error));
       } finally {

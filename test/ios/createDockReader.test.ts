@@ -58,6 +58,24 @@ test("a successful scan closes its session and its timeout", async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
+test("a scan resolves before its session has closed", async () => {
+  nfcHardware.closeDurationMs = 2_000;
+
+  expect(await scanTag(TAG)).toBe(TAG.id);
+  expect(nfcHardware.session).not.toBeNull();
+});
+
+test("a scan waits until the previous session has closed", async () => {
+  nfcHardware.closeDurationMs = 2_000;
+  await scanTag({});
+
+  const { outcome } = await startScan();
+  await jest.advanceTimersByTimeAsync(2_000);
+  nfcHardware.connectTag(TAG);
+
+  expect(await outcome).toBe(TAG.id);
+});
+
 test.each([
   ["userCancel", "cancelled"],
   ["timeout", "timeout"],

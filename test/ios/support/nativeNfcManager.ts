@@ -18,6 +18,8 @@ class NfcHardware {
   /** How long the reader stays busy after a session closes. */
   busyDurationMs = 0;
   busyUntilMs = 0;
+  /** How long a session stays open after the app cancels it. */
+  closeDurationMs = 0;
   session = null;
 
   connectTag(tag) {
@@ -64,7 +66,14 @@ NativeModules.NfcManager = {
       callback("Not even registered");
       return;
     }
-    nfcHardware.invalidateSession(NFC_ERROR_CODES.userCancel);
-    callback();
+    function closeSession() {
+      nfcHardware.invalidateSession(NFC_ERROR_CODES.userCancel);
+      callback();
+    }
+    if (nfcHardware.closeDurationMs > 0) {
+      setTimeout(closeSession, nfcHardware.closeDurationMs);
+    } else {
+      closeSession();
+    }
   },
 };
