@@ -62,6 +62,11 @@ describe("the app", () => {
     },
   );
 
+  // App Store Connect rejects a binary that references PhotoKit without this key.
+  test("explains the PhotoKit references of react-native-fs", () => {
+    expect(infoPlist.NSPhotoLibraryUsageDescription).toMatch(/^Daydock .+\.$/);
+  });
+
   test("names its scene delegate", () => {
     const [className] = findCaptures(
       sourceText,
