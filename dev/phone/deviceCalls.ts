@@ -7,16 +7,18 @@ export type DeviceCallName = {
   ]: `${Name}.${keyof AppDependencies[Name] & string}`;
 }[Exclude<keyof AppDependencies, "TimePicker">];
 
-/** The calls that change what iOS holds for the app. */
+/**
+ * The calls that change what iOS has scheduled. Shields are not among them: every
+ * sync sets them again, which repairs a lost extension callback.
+ */
 export const SCHEDULING_CALL_NAMES: readonly DeviceCallName[] = [
   "liveActivityController.startActivity",
   "liveActivityController.updateActivity",
   "liveActivityController.endActivity",
   "notificationScheduler.schedule",
   "notificationScheduler.cancel",
-  "screenTimeGate.applyShield",
-  "screenTimeGate.clearShield",
   "screenTimeGate.setBlockPlan",
+  "systemAlarmScheduler.setAlarmPlan",
   "systemAlarmScheduler.scheduleAlarm",
   "systemAlarmScheduler.cancelAlarm",
   "systemAlarmScheduler.stopAlarm",

@@ -42,7 +42,7 @@ export function setWallClock(
   rescheduleActivities(state);
 }
 
-function getNextSystemEventDelayMs(state: PhoneState): number {
+export function getNextSystemEventDelayMs(state: PhoneState): number {
   const eventMs = Math.min(
     getNextAlarmMs(state),
     getAlertEndMs(state),

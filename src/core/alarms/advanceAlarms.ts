@@ -5,7 +5,11 @@ import type { Alarm } from "../../models/Alarm";
 import type { Occurrence } from "../../models/Occurrence";
 import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { getNextOccurrence } from "../time/getNextOccurrence";
-import { getLocalTime, type ZonedInstant } from "../time/localTime";
+import {
+  getLocalTime,
+  withSupportedTimeZone,
+  type ZonedInstant,
+} from "../time/localTime";
 import {
   createAlarmOccurrence,
   getNextFiring,
@@ -50,11 +54,15 @@ function isRepeatAfterZoneChange(
   lastFiring: LastFiring | undefined,
   firing: ZonedInstant,
 ): boolean {
+  if (!lastFiring || lastFiring.timeZone === firing.timeZone) {
+    return false;
+  }
+  const previousFiring = withSupportedTimeZone(
+    { epochMs: lastFiring.firedAt, timeZone: lastFiring.timeZone },
+    firing.timeZone,
+  );
   return (
-    lastFiring !== undefined &&
-    lastFiring.timeZone !== firing.timeZone &&
-    getLocalTime({ epochMs: lastFiring.firedAt, timeZone: lastFiring.timeZone })
-      .dayNumber >= getLocalTime(firing).dayNumber
+    getLocalTime(previousFiring).dayNumber >= getLocalTime(firing).dayNumber
   );
 }
 

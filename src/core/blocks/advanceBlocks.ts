@@ -46,8 +46,14 @@ function expireTimer(state: StoredState, nowMs: number): StoredState {
   if (!timer || timer.plannedEnd === null || timer.plannedEnd > nowMs) {
     return state;
   }
-  const nextState = endSession(state, timer, "expiry", timer.plannedEnd);
+  const { groupId, startedAt: startMs, plannedEnd: endMs } = timer;
+  const nextState = endSession(state, timer, "expiry", endMs);
   return updateActiveState(nextState, {
+    // The group's windows may be derived later, and must not overlap the timer.
+    releasedWindows: [
+      ...state.activeState.releasedWindows,
+      ...(groupId === null ? [] : [{ groupId, startMs, endMs }]),
+    ],
     ringingOccurrences: [
       ...nextState.activeState.ringingOccurrences,
       ...listTimerOccurrences(timer),
@@ -116,13 +122,10 @@ export function advanceBlocks(
     advancedTo > nowMs
       ? compensateClockChange(state, nowMs - advancedTo, nowMs)
       : state;
-  const timer = findTimerSession(nextState);
   nextState = expireTimer(nextState, nowMs);
 
   for (const { id } of state.blockGroups) {
-    const timerEndMs = timer?.groupId === id ? timer.plannedEnd : null;
-    const groupCursorMs = Math.max(cursorMs, timerEndMs ?? cursorMs);
-    nextState = advanceGroup(nextState, id, groupCursorMs, now, createId);
+    nextState = advanceGroup(nextState, id, cursorMs, now, createId);
   }
 
   const { releasedWindows, sleepWindowOverrides } = nextState.activeState;

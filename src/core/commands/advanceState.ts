@@ -2,6 +2,7 @@ import type { StopLogEntry } from "../../models/AlarmPlan";
 import type { Occurrence } from "../../models/Occurrence";
 import type { StoredState } from "../../models/StoredState";
 import { advanceAlarms } from "../alarms/advanceAlarms";
+import { getMissedDeadline } from "../alarms/occurrences";
 import {
   advanceRinging,
   endOccurrences,
@@ -9,7 +10,7 @@ import {
 } from "../alarms/ringing";
 import { advanceBlocks } from "../blocks/advanceBlocks";
 import { areKeysReadable } from "../storage/storageKeys";
-import type { ZonedInstant } from "../time/localTime";
+import { withSupportedTimeZone, type ZonedInstant } from "../time/localTime";
 
 function advanceTo(
   state: StoredState,
@@ -32,8 +33,10 @@ function applySystemStop(
 ): StoredState {
   const isEnded = ({ requireDock, firedAt }: Occurrence) =>
     endsPlainOccurrences && !requireDock && firedAt <= stoppedAtMs;
+  const isMissed = (item: Occurrence) => getMissedDeadline(item) <= stoppedAtMs;
+  const ringingState = endOccurrences(state, isMissed, "missed", stoppedAtMs);
   return recordInteraction(
-    endOccurrences(state, isEnded, "stop", stoppedAtMs),
+    endOccurrences(ringingState, isEnded, "stop", stoppedAtMs),
     stoppedAtMs,
   );
 }
@@ -58,7 +61,10 @@ export function advanceState(
     const { alarmsAdvancedTo, blocksAdvancedTo } = nextState.activeState;
     const advancedTo = Math.max(alarmsAdvancedTo ?? 0, blocksAdvancedTo ?? 0);
     if (stoppedAtMs > advancedTo || advancedTo > now.epochMs) {
-      const instant = { epochMs: stoppedAtMs, timeZone };
+      const instant = withSupportedTimeZone(
+        { epochMs: stoppedAtMs, timeZone },
+        now.timeZone,
+      );
       nextState = advanceTo(nextState, instant, createId);
     }
     nextState = applySystemStop(nextState, entry);

@@ -20,6 +20,7 @@ import {
   removeSleepWindowOverride,
 } from "../blocks/sleepWindows";
 import { ALARM_KEYS } from "../storage/storageKeys";
+import type { ZonedInstant } from "../time/localTime";
 import { createAlarmCommand, validateAlarmUnlocked } from "./alarmCommands";
 import type { Command } from "./Command";
 import { liftSleepBlock } from "./liftSleepBlock";
@@ -74,7 +75,7 @@ export function undoSkip(alarmId: string): Command {
 function recordEarlyDismissal(
   state: StoredState,
   alarm: ScheduledAlarm,
-  nowMs: number,
+  { epochMs: nowMs, timeZone }: ZonedInstant,
 ): StoredState {
   const occurrence = createAlarmOccurrence(alarm, alarm.nextFireAt);
   const wakeEvent = {
@@ -89,6 +90,11 @@ function recordEarlyDismissal(
       : { skippedOccurrenceAt: alarm.nextFireAt, earlyDismissal: true };
   return updateActiveState(updateAlarm(state, alarm, changes), {
     pendingWakeEvents: [...state.activeState.pendingWakeEvents, wakeEvent],
+    // The occurrence can come again after a zone change, and is then no miss.
+    lastFirings: {
+      ...state.activeState.lastFirings,
+      [alarm.id]: { firedAt: alarm.nextFireAt, timeZone },
+    },
   });
 }
 
@@ -99,7 +105,7 @@ export function dismissEarly(alarmId: string): Command {
     if (!canDismissEarly(alarm, now.epochMs)) {
       return { code: "noUpcomingOccurrence" };
     }
-    const nextState = recordEarlyDismissal(state, alarm, now.epochMs);
+    const nextState = recordEarlyDismissal(state, alarm, now);
     return (
       validateScan(state, context, alarm.acceptedDockIds) ??
       liftSleepBlock(nextState, alarm, alarm.nextFireAt, "dock", now)

@@ -6,17 +6,29 @@ import type {
   ScheduledSystemAlarm,
   SystemAlarmScheduler,
 } from "../platform/SystemAlarmScheduler";
+import { getNextScheduleInstant } from "./planAlarmSchedules";
 import { settleAll } from "./settleAll";
 
-/** `endedThroughMs` advances on every run, which alone is no reason to write. */
+/**
+ * `endedThroughMs` advances on every run. That is a reason to write only if it has
+ * passed an occurrence, which the stop intent would otherwise take to be ringing.
+ */
 export async function storeAlarmPlan(
   scheduler: SystemAlarmScheduler,
   plan: AlarmPlan,
   storedPlan: AlarmPlan | null,
+  timeZone: string,
 ): Promise<void> {
+  const hasOccurrenceSince = (epochMs: number) =>
+    plan.alarms.some(
+      ({ schedule }) =>
+        getNextScheduleInstant(schedule, { epochMs, timeZone }) <=
+        plan.endedThroughMs,
+    );
   const isCurrent =
     storedPlan !== null &&
     storedPlan.endedThroughMs <= plan.endedThroughMs &&
+    !hasOccurrenceSince(storedPlan.endedThroughMs) &&
     isEqual(plan, { ...storedPlan, endedThroughMs: plan.endedThroughMs });
   if (!isCurrent) {
     await scheduler.setAlarmPlan(plan);

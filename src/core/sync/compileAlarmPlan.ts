@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
 
 import type {
   AlarmPlan,
@@ -15,7 +15,7 @@ import {
   MISSED_TIMEOUT_MS,
   selectPrimary,
 } from "../alarms/occurrences";
-import { splitMinuteOfDay } from "../time/getNextOccurrence";
+import { getMinuteOfDay, splitMinuteOfDay } from "../time/getNextOccurrence";
 import { getLocalTime, type ZonedInstant } from "../time/localTime";
 import { getWeekday } from "../time/weekdays";
 import { createContentId } from "./createContentId";
@@ -28,7 +28,8 @@ import {
 
 const FOLLOW_UP_AFTER_STOP_MS = 15_000;
 const FOLLOW_UP_AFTER_INTERACTION_MS = 75_000;
-const BACKUP_DELAY_MS = 20 * millisecondsInMinute;
+const BACKUP_DELAY_MINUTES = 20;
+const BACKUP_DELAY_MS = BACKUP_DELAY_MINUTES * millisecondsInMinute;
 
 function createSystemAlarm(
   role: SystemAlarm["role"],
@@ -62,13 +63,19 @@ function getBackupSchedule(
   occurrence: Occurrence,
   backup: ZonedInstant,
 ): SystemAlarmSchedule {
-  if (occurrence.source === "timer") {
+  const alarm = findById(state.alarms, occurrence.sourceId);
+  const { dayNumber, minuteOfDay } = getLocalTime(backup);
+  // After a DST or zone change, this wall time would not follow the next occurrence.
+  const followsAlarmTime =
+    alarm &&
+    minuteOfDay ===
+      (getMinuteOfDay(alarm) + BACKUP_DELAY_MINUTES) % minutesInDay;
+  if (!followsAlarmTime) {
     return { kind: "fixed", atMs: backup.epochMs };
   }
-  const { dayNumber, minuteOfDay } = getLocalTime(backup);
   const time = splitMinuteOfDay(minuteOfDay);
   // A single weekday can be set a week ahead; "once" only a day ahead.
-  return findById(state.alarms, occurrence.sourceId)?.repeatDays
+  return alarm.repeatDays !== 0
     ? { kind: "weekly", ...time, weekdays: [getWeekday(dayNumber)] }
     : { kind: "once", ...time };
 }

@@ -7,12 +7,12 @@ export async function syncNotifications(
   { notificationScheduler: scheduler, clock }: AppDependencies,
   input: SyncInput,
 ): Promise<void> {
-  const pendingIds = await scheduler.getPendingIds();
+  const pendingIds = new Set(await scheduler.getPendingIds());
   const notifications = planNotifications(input);
-  const plannedIds = notifications.map(({ id }) => id);
+  const plannedIds = new Set(notifications.map(({ id }) => id));
 
   // Cancels first, so that the pending count never exceeds the limit.
-  const obsoleteIds = pendingIds.filter((id) => !plannedIds.includes(id));
+  const obsoleteIds = [...pendingIds].filter((id) => !plannedIds.has(id));
   if (obsoleteIds.length > 0) {
     await scheduler.cancel(obsoleteIds);
   }
@@ -21,7 +21,7 @@ export async function syncNotifications(
   }
   await settleAll(
     notifications
-      .filter(({ id }) => !pendingIds.includes(id))
+      .filter(({ id }) => !pendingIds.has(id))
       .map((notification) =>
         scheduler.schedule(notification).catch((error: unknown) => {
           // An alert that became due during the sync is rejected as past.

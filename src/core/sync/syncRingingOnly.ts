@@ -54,7 +54,7 @@ export async function syncRingingOnly(
   );
   const { ringingOccurrences } = state.activeState;
   const plan = createAlarmPlan(pendingAlarms, ringingOccurrences, now.epochMs);
-  await storeAlarmPlan(systemAlarmScheduler, plan, storedPlan);
+  await storeAlarmPlan(systemAlarmScheduler, plan, storedPlan, now.timeZone);
   if (permissions.systemAlarms === "granted") {
     await applyAlarmPlan(systemAlarmScheduler, plan, scheduledAlarms);
   }

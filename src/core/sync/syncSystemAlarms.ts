@@ -35,7 +35,7 @@ export async function syncSystemAlarms(
     return;
   }
   const plan = compileAlarmPlan(state, now);
-  await storeAlarmPlan(scheduler, plan, storedPlan);
+  await storeAlarmPlan(scheduler, plan, storedPlan, now.timeZone);
   // The stop intent derives missed deadlines from the log until the plan has them.
   await trimStopLog(scheduler, savedStopLog);
   if (permissions.systemAlarms === "granted") {

@@ -1,5 +1,9 @@
 import { tzOffset } from "@date-fns/tz/tzOffset";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+} from "date-fns/constants";
 
 export interface ZonedInstant {
   epochMs: number;
@@ -12,8 +16,15 @@ export interface LocalTime {
   minuteOfDay: number;
 }
 
-/** Memoizes `readOffsetMs` at UTC midnights, because each call formats a date. */
-const midnightOffsetCache = new Map<string, number>();
+/** The UTC offsets of one UTC day, which has at most one transition. */
+interface DayOffsets {
+  beforeMs: number;
+  afterMs: number;
+  transitionMs: number;
+}
+
+/** By zone and UTC day number, because each `readOffsetMs` formats a date. */
+const offsetCache = new Map<string, Map<number, DayOffsets>>();
 
 function readOffsetMs(epochMs: number, timeZone: string): number {
   const offsetMinutes = tzOffset(timeZone, new Date(epochMs));
@@ -23,22 +34,48 @@ function readOffsetMs(epochMs: number, timeZone: string): number {
   return offsetMinutes * millisecondsInMinute;
 }
 
-function getMidnightOffsetMs(utcDayNumber: number, timeZone: string): number {
-  const cacheKey = `${timeZone}@${utcDayNumber}`;
-  let offsetMs = midnightOffsetCache.get(cacheKey);
-  if (offsetMs === undefined) {
-    offsetMs = readOffsetMs(utcDayNumber * millisecondsInDay, timeZone);
-    midnightOffsetCache.set(cacheKey, offsetMs);
+/** Finds the transition, if there is one, by a binary search over the day's minutes. */
+function readDayOffsets(utcDayNumber: number, timeZone: string): DayOffsets {
+  const toEpochMs = (minute: number) =>
+    utcDayNumber * millisecondsInDay + minute * millisecondsInMinute;
+  const beforeMs = readOffsetMs(toEpochMs(0), timeZone);
+  const afterMs = readOffsetMs(toEpochMs(minutesInDay), timeZone);
+  let lowMinute = 0;
+  let highMinute = minutesInDay;
+  while (beforeMs !== afterMs && highMinute - lowMinute > 1) {
+    const middleMinute = Math.floor((lowMinute + highMinute) / 2);
+    if (readOffsetMs(toEpochMs(middleMinute), timeZone) === beforeMs) {
+      lowMinute = middleMinute;
+    } else {
+      highMinute = middleMinute;
+    }
   }
-  return offsetMs;
+  return { beforeMs, afterMs, transitionMs: toEpochMs(highMinute) };
 }
 
 function getOffsetMs(epochMs: number, timeZone: string): number {
   const utcDayNumber = Math.floor(epochMs / millisecondsInDay);
-  const offsetMs = getMidnightOffsetMs(utcDayNumber, timeZone);
-  const hasTransition =
-    offsetMs !== getMidnightOffsetMs(utcDayNumber + 1, timeZone);
-  return hasTransition ? readOffsetMs(epochMs, timeZone) : offsetMs;
+  let offsets = offsetCache.get(timeZone)?.get(utcDayNumber);
+  if (!offsets) {
+    offsets = readDayOffsets(utcDayNumber, timeZone);
+    const offsetsByDay = offsetCache.get(timeZone) ?? new Map();
+    offsetCache.set(timeZone, offsetsByDay.set(utcDayNumber, offsets));
+  }
+  return epochMs < offsets.transitionMs ? offsets.beforeMs : offsets.afterMs;
+}
+
+/**
+ * Returns `storedInstant`, in `currentTimeZone` if its own zone is unknown. Hermes
+ * rejects some names, such as Asia/Kolkata, unless they are the device's zone.
+ */
+export function withSupportedTimeZone(
+  { epochMs, timeZone }: ZonedInstant,
+  currentTimeZone: string,
+): ZonedInstant {
+  const isSupported =
+    offsetCache.has(timeZone) ||
+    !Number.isNaN(tzOffset(timeZone, new Date(epochMs)));
+  return { epochMs, timeZone: isSupported ? timeZone : currentTimeZone };
 }
 
 /** Returns the instant whose UTC fields equal the local fields of `instant`. */
@@ -69,6 +106,9 @@ export function resolveLocalTime(
     dayNumber * millisecondsInDay + minuteOfDay * millisecondsInMinute;
   const offsetBeforeMs = getOffsetMs(wallClockMs - millisecondsInDay, timeZone);
   const offsetAfterMs = getOffsetMs(wallClockMs + millisecondsInDay, timeZone);
+  if (offsetBeforeMs === offsetAfterMs) {
+    return wallClockMs - offsetBeforeMs;
+  }
   const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
     (offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
   );
