@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { canSkipNext } from "../../../core/alarms/skipNext";
 import { getMinuteOfDay } from "../../../core/time/getNextOccurrence";
+import { useAcceptedDocksLabel } from "../../../hooks/useAcceptedDocksLabel";
 import { useFormatters } from "../../../hooks/useFormatters";
 import type { Alarm } from "../../../models/Alarm";
 import { AppText } from "../../../ui/AppText";
@@ -13,7 +14,6 @@ import { DOCK_ICON, type IconName } from "../../../ui/Icon";
 import { IconLabel } from "../../../ui/IconLabel";
 import { Column, Row } from "../../../ui/layout";
 import { Switch } from "../../../ui/Switch";
-import { useAcceptedDocksLabel } from "../hooks/useAcceptedDocksLabel";
 import type { AlarmActions } from "../hooks/useAlarmActions";
 import { AlarmStatus } from "./AlarmStatus";
 import { SwipeableCard, type SwipeAction } from "./SwipeableCard";

@@ -7,10 +7,10 @@ import { DockSwitchRow } from "../../../components/DockSwitchRow";
 import { PairDockRow } from "../../../components/PairDockRow";
 import { findSleepBlockPrecondition } from "../../../core/alarms/alarmDraft";
 import { needsPairing } from "../../../core/docks/needsPairing";
+import { useAcceptedDocksLabel } from "../../../hooks/useAcceptedDocksLabel";
 import { findById } from "../../../models/StoredState";
 import { ListSection } from "../../../ui/ListSection";
 import { NavigationRow } from "../../../ui/rows";
-import { useAcceptedDocksLabel } from "../hooks/useAcceptedDocksLabel";
 import type { DraftProps } from "../hooks/useAlarmForm";
 import { AcceptedDocksDialog } from "./AcceptedDocksDialog";
 
