@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ScreenProps } from "../../../hooks/routes";
 import { AppText } from "../../../ui/AppText";
@@ -26,6 +27,8 @@ function renderLicense({
 
 export function LicensesScreen({ navigation }: ScreenProps<"Licenses">) {
   const { t } = useTranslation();
+  // Moves the screen's bottom padding inside, so that cards scroll to the edge.
+  const bottomPadding = useSafeAreaInsets().bottom + spacing.md;
   return (
     <StackScreen
       title={t("settings.licenses.title")}
@@ -41,7 +44,8 @@ export function LicensesScreen({ navigation }: ScreenProps<"Licenses">) {
             {t("settings.licenses.summary")}
           </AppText>
         }
-        contentContainerStyle={styles.list}
+        style={{ marginBottom: -bottomPadding }}
+        contentContainerStyle={[styles.list, { paddingBottom: bottomPadding }]}
       />
     </StackScreen>
   );

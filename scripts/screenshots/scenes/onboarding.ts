@@ -1,0 +1,55 @@
+import type { PreviewPhone } from "../../../test/e2e/support/PreviewPhone";
+import type { Scene } from "../Scene";
+
+const STEP_NAMES = [
+  "introduction",
+  "tags",
+  "notifications",
+  "system-alarms",
+  "screen-time",
+  "dock-reading",
+  "pairing",
+];
+
+/** The button that leaves each step of a fresh install without a prompt. */
+const NEXT_BUTTON_NAMES = [
+  "Continue",
+  "Continue",
+  "Not now",
+  "Not now",
+  "Not now",
+  "Continue",
+];
+
+function pressButtons(buttonNames: string[]) {
+  return async ({ screen }: PreviewPhone) => {
+    for (const name of buttonNames) {
+      await screen.getByRole("button", { name, exact: true }).click();
+    }
+  };
+}
+
+const state = { settings: { onboardingCompleted: false } };
+
+export const scenes: Scene[] = [
+  ...STEP_NAMES.map((name, stepIndex) => ({
+    name: `${stepIndex + 1}-${name}`,
+    options: { isFreshInstall: true },
+    prepare: pressButtons(NEXT_BUTTON_NAMES.slice(0, stepIndex)),
+  })),
+  {
+    name: "denied",
+    options: { state, permissions: { notifications: "denied" } },
+    prepare: pressButtons(Array(2).fill("Continue")),
+  },
+  {
+    name: "unsupported",
+    options: { state, settings: { isNfcSupported: false } },
+    prepare: pressButtons(Array(5).fill("Continue")),
+  },
+  {
+    name: "paired",
+    options: { state },
+    prepare: pressButtons(Array(6).fill("Continue")),
+  },
+];

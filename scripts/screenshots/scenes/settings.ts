@@ -1,0 +1,70 @@
+import type { PreviewPhone } from "../../../test/e2e/support/PreviewPhone";
+import {
+  buildActiveSession,
+  buildGroup,
+  buildPassUse,
+} from "../../../test/support/builders";
+import type { Scene } from "../Scene";
+
+/** Opens Settings, then presses each named button in turn. */
+function openSettings(...buttonNames: (string | RegExp)[]) {
+  return async ({ screen }: PreviewPhone) => {
+    for (const name of ["Settings", ...buttonNames]) {
+      await screen.getByRole("button", { name, exact: true }).click();
+    }
+  };
+}
+
+const state = { blockGroups: [buildGroup()], passUses: [buildPassUse()] };
+const lockedState = {
+  ...state,
+  activeState: { sessions: [buildActiveSession()] },
+};
+const missingPermissions = {
+  systemAlarms: "notDetermined",
+  screenTime: "denied",
+} as const;
+
+export const scenes: Scene[] = [
+  { name: "hub", options: { state }, prepare: openSettings() },
+  {
+    name: "hub-empty",
+    options: { state: { docks: [] }, permissions: missingPermissions },
+    prepare: openSettings(),
+  },
+  {
+    name: "hub-locked",
+    options: { state: lockedState },
+    async prepare(phone) {
+      await openSettings()(phone);
+      await phone.screen
+        .getByRole("button", { name: "About" })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "lower-allowance",
+    options: { state: lockedState },
+    async prepare(phone) {
+      await openSettings()(phone);
+      await phone.screen.getByRole("radio", { name: "1", exact: true }).click();
+    },
+  },
+  {
+    name: "default-group",
+    options: { state },
+    prepare: openSettings(/^Default group/),
+  },
+  {
+    name: "permissions",
+    options: { permissions: missingPermissions },
+    prepare: openSettings("Permissions"),
+  },
+  { name: "help", prepare: openSettings("Help", "What if I lose my dock?") },
+  { name: "about", prepare: openSettings("About") },
+  { name: "privacy", prepare: openSettings("About", "Privacy") },
+  {
+    name: "licenses",
+    prepare: openSettings("About", "Licenses", "@date-fns/tz"),
+  },
+];

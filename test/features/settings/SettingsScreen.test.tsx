@@ -1,0 +1,90 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { darkColors, lightColors } from "../../../src/ui/theme/colors";
+import { buildGroup } from "../../support/builders";
+import { pressButtons } from "../../support/onboarding";
+import { openSettings } from "./openSettings";
+
+test.each(["Docks", "Sounds", "Permissions", "Help", "About"])(
+  "the %s row opens its screen",
+  async (name) => {
+    await openSettings({}, name);
+
+    expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
+  },
+);
+
+test("the Docks row counts the paired docks", async () => {
+  await openSettings();
+
+  expect(screen.getByText("1 paired")).toBeOnTheScreen();
+});
+
+test("the Permissions row names each missing permission", async () => {
+  await openSettings({
+    permissions: { notifications: "denied", screenTime: "notDetermined" },
+  });
+
+  expect(
+    screen.getByText("Not allowed: Notifications and Screen Time"),
+  ).toBeOnTheScreen();
+});
+
+test("choosing a default group saves it", async () => {
+  const games = buildGroup({ id: "games", name: "Games" });
+  const phone = await openSettings(
+    { state: { blockGroups: [buildGroup(), games] } },
+    "Default group, Social",
+  );
+
+  await userEvent.press(screen.getByRole("radio", { name: "Games" }));
+
+  expect(phone.readStored("settings").defaultGroupId).toBe("games");
+});
+
+test("without a group, the default group row opens the group editor", async () => {
+  await openSettings({}, "Default group, Create one");
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["Dark", "light", darkColors],
+  ["Light", "dark", lightColors],
+])("the %s appearance changes the theme", async (name, appearance, colors) => {
+  await openSettings({ state: { settings: { appearance } } });
+
+  await userEvent.press(screen.getByRole("radio", { name }));
+
+  expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({
+    color: colors.onSurface,
+  });
+});
+
+test("the appearance persists across a relaunch", async () => {
+  const phone = await openSettings();
+  await userEvent.press(screen.getByRole("radio", { name: "Dark" }));
+
+  await phone.closeApp();
+  await phone.openApp();
+  await pressButtons(phone, "Settings");
+
+  expect(screen.getByRole("radio", { name: "Dark" })).toBeChecked();
+});
+
+test("a failed write is reported and keeps the previous value", async () => {
+  const phone = await openSettings();
+  phone.faults.unwritableKeys = ["settings"];
+
+  await userEvent.press(screen.getByRole("radio", { name: "Dark" }));
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+  await pressButtons(phone, "OK");
+
+  expect(screen.getByRole("radio", { name: "System" })).toBeChecked();
+});
+
+test("unreadable settings show the storage banner", async () => {
+  await openSettings({ faults: { unreadableKeys: ["settings"] } });
+
+  expect(screen.getByText(/can’t read your settings/)).toBeOnTheScreen();
+});
