@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -36,6 +37,7 @@ export function AlarmCard({ alarm, actions, onPress }: AlarmCardProps) {
   const { formatDayMask, formatMinuteOfDay, getMinuteOfDayParts } =
     useFormatters();
   const dockNames = useAcceptedDocksLabel(alarm.acceptedDockIds);
+  const [isSwiped, setIsSwiped] = useState(false);
   const minuteOfDay = getMinuteOfDay(alarm);
   const label = alarm.label || t("alarms.untitled");
   const days = formatDayMask(alarm.repeatDays);
@@ -67,7 +69,7 @@ export function AlarmCard({ alarm, actions, onPress }: AlarmCardProps) {
     : [deleteAction];
 
   return (
-    <SwipeableCard actions={swipeActions}>
+    <SwipeableCard actions={swipeActions} onSwipedChange={setIsSwiped}>
       <Card padded={false}>
         <Card
           aria-label={summary.join(t("common.list.separator"))}
@@ -80,12 +82,13 @@ export function AlarmCard({ alarm, actions, onPress }: AlarmCardProps) {
               .find((action) => action.name === nativeEvent.actionName)
               ?.onPress()
           }
-          onPress={onPress}
+          // The release that ends a swipe is not a press.
+          onPress={() => !isSwiped && onPress()}
           cornerControl={
             <Switch
               value={alarm.enabled}
               accessibilityLabel={name}
-              onValueChange={() => actions.toggleAlarm(alarm)}
+              onValueChange={() => !isSwiped && actions.toggleAlarm(alarm)}
             />
           }
         >

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -24,13 +24,18 @@ export interface SwipeAction {
 interface SwipeableCardProps {
   /** Hidden from VoiceOver. The card offers them as accessibility actions. */
   actions: SwipeAction[];
+  /** True from the start of a swipe until the card has closed again. */
+  onSwipedChange: (isSwiped: boolean) => void;
   children: ReactNode;
 }
 
 /** A swipe to the left reveals `actions`. */
-export function SwipeableCard({ actions, children }: SwipeableCardProps) {
+export function SwipeableCard({
+  actions,
+  onSwipedChange,
+  children,
+}: SwipeableCardProps) {
   const { colors } = useAppTheme();
-  const [isSwiped, setIsSwiped] = useState(false);
 
   function renderActions(swipeable: SwipeableMethods) {
     return (
@@ -66,22 +71,20 @@ export function SwipeableCard({ actions, children }: SwipeableCardProps) {
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableClose={() => onSwipedChange(false)}
       containerStyle={styles.container}
       renderRightActions={(_progress, _translation, swipeable) =>
         renderActions(swipeable)
       }
     >
-      <View style={isSwiped && styles.swiped}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { borderRadius: radius.card },
-  // The release that ends a swipe must not press the card.
-  swiped: { pointerEvents: "none" },
   actions: { paddingLeft: spacing.sm },
   action: {
     width: 88,
