@@ -1,0 +1,134 @@
+import { WEEKDAYS_MASK, WEEKEND_MASK } from "../../../src/core/time/weekdays";
+import type { PreviewPhone } from "../../../test/e2e/support/PreviewPhone";
+import { swipeLeft } from "../../../test/e2e/support/swipeLeft";
+import {
+  buildAlarm,
+  buildGroup,
+  buildSound,
+  deskDock,
+  hallDock,
+} from "../../../test/support/builders";
+import { toEpochMs } from "../../../test/support/time";
+import type { Scene } from "../Scene";
+
+const now = "22:42";
+const savedAt = toEpochMs("22:40");
+const morningRun = buildAlarm({
+  minute: 30,
+  repeatDays: WEEKDAYS_MASK,
+  rampVolume: true,
+  acceptedDockIds: [hallDock.id],
+  sleepBlock: { groupId: "social", bedtimeMin: 23 * 60, extraMin: 30 },
+  savedAt,
+});
+const slowStart = buildAlarm({
+  id: "slow-start",
+  label: "Slow start",
+  hour: 8,
+  minute: 45,
+  repeatDays: WEEKEND_MASK,
+  savedAt,
+});
+const nap = buildAlarm({
+  id: "nap",
+  label: "Nap",
+  hour: 14,
+  minute: 20,
+  repeatDays: 0,
+  requireDock: false,
+  enabled: false,
+});
+const state = {
+  alarms: [morningRun, slowStart, nap],
+  docks: [hallDock, deskDock],
+  blockGroups: [buildGroup()],
+  sounds: [buildSound()],
+};
+const options = { now, state };
+
+/** Opens the Alarms tab, then presses each button in turn. */
+function pressButtons(...names: string[]) {
+  return async ({ screen }: PreviewPhone) => {
+    await screen.getByRole("tab", { name: "Alarms" }).click();
+    for (const name of names) {
+      await screen.getByRole("button", { name }).first().click();
+    }
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: "list", options, prepare: pressButtons() },
+  { name: "empty", prepare: pressButtons() },
+  { name: "skipped", options, prepare: pressButtons("Skip next") },
+  {
+    name: "swiped",
+    options,
+    async prepare(phone) {
+      await pressButtons()(phone);
+      await swipeLeft(phone, "8:45");
+    },
+  },
+  {
+    name: "notifications-denied",
+    options: {
+      ...options,
+      now: "23:10",
+      permissions: { notifications: "denied" },
+    },
+    prepare: pressButtons(),
+  },
+  { name: "editor", options, prepare: pressButtons("Morning run") },
+  {
+    name: "editor-unpaired",
+    options: { state: { docks: [] } },
+    prepare: pressButtons("Add alarm"),
+  },
+  {
+    name: "editor-read-only",
+    options: { ...options, now: "23:10" },
+    prepare: pressButtons("Morning run"),
+  },
+  {
+    name: "editor-edit-lock",
+    options: { now, state: { ...state, settings: { editLock: 480 } } },
+    prepare: pressButtons("Morning run"),
+  },
+  {
+    name: "sound-picker",
+    options,
+    prepare: pressButtons("Morning run", "Sound,"),
+  },
+  {
+    name: "accepted-docks",
+    options,
+    prepare: pressButtons("Morning run", "Accepted docks"),
+  },
+  {
+    name: "sleep-block",
+    options,
+    prepare: pressButtons("Morning run", "Sleep block"),
+  },
+  {
+    name: "sleep-block-confirmation",
+    options: {
+      now: "23:10",
+      state: {
+        ...state,
+        alarms: [
+          buildAlarm({ ...morningRun, enabled: false, nextFireAt: null }),
+        ],
+      },
+    },
+    prepare: pressButtons("Morning run", "Save"),
+  },
+  {
+    name: "delete",
+    options,
+    prepare: pressButtons("Morning run", "Delete alarm"),
+  },
+  {
+    name: "saved-off",
+    options: { permissions: { notifications: "denied" } },
+    prepare: pressButtons("Add alarm", "Save"),
+  },
+];

@@ -1,0 +1,71 @@
+import { screen } from "@testing-library/react-native";
+
+import { WEEKEND_MASK } from "../../../src/core/time/weekdays";
+import { toEpochMs } from "../../support/time";
+import {
+  openAlarms,
+  openStoredAlarm,
+  performCardAction,
+  pressButton,
+  withAlarm,
+} from "./support";
+
+const skip = {
+  skippedOccurrenceAt: toEpochMs("06:00"),
+  nextFireAt: toEpochMs("2027-01-12 06:00"),
+};
+
+test("Skip next shows the skipped occurrence and the following one", async () => {
+  const phone = await openAlarms(withAlarm());
+
+  await pressButton("Skip next");
+  await phone.settle();
+
+  expect(screen.getByText("Skipping 6:00 AM today")).toBeOnTheScreen();
+  expect(screen.getByText("Next one rings in 1 d 1 h")).toBeOnTheScreen();
+});
+
+test("Undo restores a skipped occurrence", async () => {
+  const phone = await openAlarms(withAlarm(skip));
+
+  await pressButton("Undo skip");
+  await phone.settle();
+
+  expect(screen.getByText("Next one rings in 1 h")).toBeOnTheScreen();
+});
+
+test("an alarm more than a day away is skipped through its card action", async () => {
+  const phone = await openAlarms(withAlarm({ repeatDays: WEEKEND_MASK }));
+
+  await performCardAction("skipNext");
+  await phone.settle();
+
+  expect(screen.getByText("Skipping 6:00 AM on Saturday")).toBeOnTheScreen();
+});
+
+test("a one-time alarm offers no skip", async () => {
+  await openAlarms(withAlarm({ repeatDays: 0 }));
+
+  expect(screen.queryByRole("button", { name: "Skip next" })).toBeNull();
+});
+
+test("an early dismissal is shown without an undo", async () => {
+  await openAlarms(withAlarm({ ...skip, earlyDismissal: true }));
+
+  expect(screen.getByText(/^Already up/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Undo skip" })).toBeNull();
+});
+
+test("the editor counts down past a skipped occurrence", async () => {
+  await openStoredAlarm(withAlarm(skip));
+
+  expect(screen.getByText("Rings in 1 d 1 h")).toBeOnTheScreen();
+});
+
+test("the editor ignores the skip once the time is changed", async () => {
+  const phone = await openStoredAlarm(withAlarm(skip));
+
+  await phone.pickTime(6, 15);
+
+  expect(screen.getByText("Rings in 1 h 15 min")).toBeOnTheScreen();
+});

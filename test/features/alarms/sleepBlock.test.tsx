@@ -1,0 +1,158 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildAlarm, buildGroup } from "../../support/builders";
+import { toEpochMs } from "../../support/time";
+import {
+  openAlarms,
+  openStoredAlarm,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  withAlarm,
+} from "./support";
+
+const blockGroups = [buildGroup(), buildGroup({ id: "games", name: "Games" })];
+const sleepBlock = { groupId: "social", bedtimeMin: 22 * 60, extraMin: 0 };
+const daytime = { now: "12:00", state: { blockGroups } };
+const nighttime = { now: "05:00", state: { blockGroups } };
+
+async function turnOnSleepBlock() {
+  await pressButton(/^Sleep block/);
+  await pressControl("switch", "Sleep block");
+}
+
+test.each([
+  ["Needs “Require dock”", withAlarm({ requireDock: false }, daytime)],
+  ["Choose repeat days to use this", withAlarm({ repeatDays: 0 }, nighttime)],
+  ["Create a group in Blocks to use this", withAlarm()],
+])("an unavailable sleep block explains: %s", async (reason, options) => {
+  await openStoredAlarm(options);
+
+  expect(screen.getByRole("button", { name: /^Sleep block/ })).toBeDisabled();
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+});
+
+test("Save stores the group, the bedtime and the extra minutes", async () => {
+  const phone = await openStoredAlarm(withAlarm({}, daytime));
+  await turnOnSleepBlock();
+  await pressButton("Group, Social");
+  await pressControl("radio", "Games");
+  await phone.pickTime(23, 15);
+  await pressControl("radio", "30 min");
+  await pressButton("Back");
+
+  await pressButton("Save");
+  await phone.settle();
+
+  expect(phone.readStored("alarms")).toMatchObject([
+    {
+      sleepBlock: { groupId: "games", bedtimeMin: 23 * 60 + 15, extraMin: 30 },
+    },
+  ]);
+});
+
+test("the switch removes a sleep block", async () => {
+  const phone = await openStoredAlarm(withAlarm({ sleepBlock }, daytime));
+  await pressButton(/^Sleep block/);
+  await pressControl("switch", "Sleep block");
+  await pressButton("Back");
+
+  await pressButton("Save");
+  await phone.settle();
+
+  expect(phone.readStored("alarms")).toMatchObject([{ sleepBlock: null }]);
+});
+
+test("turning off Require dock turns off the sleep block", async () => {
+  const phone = await openStoredAlarm(withAlarm({ sleepBlock }, daytime));
+
+  await pressControl("switch", "Require dock");
+  await pressButton("Save");
+  await phone.settle();
+
+  expect(phone.readStored("alarms")).toMatchObject([{ sleepBlock: null }]);
+});
+
+test("a bedtime out of range shows its error", async () => {
+  const phone = await openStoredAlarm(withAlarm({}, daytime));
+  await turnOnSleepBlock();
+
+  await phone.pickTime(5, 55);
+
+  expect(screen.getByText(/^Choose a bedtime between/)).toBeOnTheScreen();
+});
+
+test("a third sleep block cannot be turned on, and the limit is named", async () => {
+  const otherAlarms = ["first", "second"].map((id) =>
+    buildAlarm({ id, label: id, sleepBlock }),
+  );
+  await openStoredAlarm({
+    ...daytime,
+    state: { blockGroups, alarms: [buildAlarm(), ...otherAlarms] },
+  });
+
+  await pressButton(/^Sleep block/);
+
+  expect(screen.getByRole("switch", { name: "Sleep block" })).toBeDisabled();
+  expect(screen.getByText(/^Up to 2 alarms/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["Block now", true],
+  ["Cancel", false],
+])(
+  "after bedtime a save asks first, and %s sets shielded to %s",
+  async (answer, isShielded) => {
+    const phone = await openStoredAlarm(withAlarm({}, nighttime));
+    await turnOnSleepBlock();
+    await pressButton("Back");
+    await pressButton("Save");
+    await phone.settle();
+
+    await pressDialogButton("Block Social now?", answer);
+    await phone.settle();
+
+    expect(phone.isAppShielded("Chatter")).toBe(isShielded);
+  },
+);
+
+test("enabling an alarm after its bedtime asks first", async () => {
+  const phone = await openAlarms(
+    withAlarm({ sleepBlock, enabled: false }, nighttime),
+  );
+
+  await pressControl("switch", /Morning run/);
+  await phone.settle();
+
+  expect(screen.getByText("Block Social now?")).toBeOnTheScreen();
+});
+
+test("undoing a skip after bedtime asks first", async () => {
+  const phone = await openAlarms(
+    withAlarm({ sleepBlock, savedAt: toEpochMs("11:00") }, daytime),
+  );
+  await pressButton("Skip next");
+  await phone.advanceTo("23:00");
+
+  await pressButton("Undo skip");
+  await phone.settle();
+
+  expect(screen.getByText("Block Social now?")).toBeOnTheScreen();
+});
+
+test("the editor is read-only during the sleep block", async () => {
+  await openStoredAlarm(withAlarm({ sleepBlock }, nighttime));
+
+  expect(screen.getByText("Sleep block is on")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /Save|Delete/ })).toBeNull();
+  expect(screen.queryAllByRole("switch", { disabled: false })).toEqual([]);
+});
+
+test("the card's switch is refused during the sleep block", async () => {
+  const phone = await openAlarms(withAlarm({ sleepBlock }, nighttime));
+
+  await pressControl("switch", /Morning run/);
+  await phone.settle();
+
+  expect(screen.getByText(/sleep block is on, so it can’t/)).toBeOnTheScreen();
+});

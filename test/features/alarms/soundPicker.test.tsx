@@ -1,0 +1,58 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildSound } from "../../support/builders";
+import {
+  openStoredAlarm,
+  pressButton,
+  pressControl,
+  withAlarm,
+} from "./support";
+
+async function openSoundPicker() {
+  const phone = await openStoredAlarm(
+    withAlarm({}, { state: { sounds: [buildSound()] } }),
+  );
+  await pressButton("Sound, First Light");
+  return phone;
+}
+
+test("choosing a sound previews it", async () => {
+  const phone = await openSoundPicker();
+
+  await pressControl("radio", "Marimba");
+
+  expect(phone.playback?.source.fileUri).toBe("marimba.wav");
+});
+
+test("leaving the picker stops the preview", async () => {
+  const phone = await openSoundPicker();
+  await pressControl("radio", "Marimba");
+
+  await pressButton("Back");
+
+  expect(phone.playback).toBeNull();
+});
+
+test("Save stores a chosen imported sound", async () => {
+  const phone = await openSoundPicker();
+  await pressControl("radio", "Birds");
+  await pressButton("Back");
+
+  await pressButton("Save");
+  await phone.settle();
+
+  expect(phone.readStored("alarms")).toMatchObject([{ soundId: "sound-1" }]);
+});
+
+test("a chosen sound that is deleted in the library falls back to the default", async () => {
+  const phone = await openSoundPicker();
+  await pressControl("radio", "Birds");
+
+  await pressButton("Sound library");
+  await pressButton("Delete Birds");
+  await pressButton("Delete");
+  await phone.settle();
+  await pressButton("Back");
+
+  expect(screen.getByRole("radio", { name: "First Light" })).toBeChecked();
+});
