@@ -23,8 +23,11 @@ function createOptions(state: StateOverrides = {}) {
   };
 }
 
-function ringAlarm(phone: PreviewPhone) {
-  return phone.advanceTo("06:01:12");
+/** Opening the app dismisses the banner of the system alarm. */
+async function ringAlarm(phone: PreviewPhone) {
+  await phone.pressPanelButton("Leave app");
+  await phone.advanceTo("06:01:12");
+  await phone.pressPanelButton("Open app");
 }
 
 async function pressScan(phone: PreviewPhone) {

@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 
+import { LostDockLink } from "../../../components/LostDockLink";
 import { MISSED_TIMEOUT_MS } from "../../../core/alarms/occurrences";
 import type { PassTarget } from "../../../models/PassUse";
 import { Banner } from "../../../ui/Banner";
-import { LostDockLink } from "../../../components/LostDockLink";
 
 /** Says how `target` can end without a dock while no pass is available. */
 export function NoPassAdvice({ target }: { target: PassTarget }) {

@@ -1,0 +1,84 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildDock, hallDock } from "../../support/builders";
+import { renderDocks, saveDockName } from "../../support/docksScreen";
+import { pressButton } from "../../support/pressButton";
+import { renderApp } from "../../support/renderApp";
+
+function getPairButton() {
+  return screen.getByRole("button", { name: "Pair new dock" });
+}
+
+test("lists each dock with its pairing date", async () => {
+  await renderDocks();
+
+  expect(screen.getByRole("button", { name: "Hall" })).toHaveTextContent(
+    /Paired Jan(uary)? 1, 2027/,
+  );
+});
+
+test("explains docks while none is paired", async () => {
+  await renderDocks({ state: { docks: [] } });
+
+  expect(screen.getByText("No docks yet")).toBeOnTheScreen();
+});
+
+test("names the limit and disables pairing at 20 docks", async () => {
+  const docks = Array.from({ length: 20 }, (_, index) =>
+    buildDock({ id: `dock-${index}` }),
+  );
+  await renderDocks({ state: { docks } });
+
+  expect(screen.getByText(/up to 20 docks/)).toBeOnTheScreen();
+  expect(getPairButton()).toBeDisabled();
+});
+
+test("disables pairing on a phone without a tag reader", async () => {
+  await renderDocks({ settings: { isNfcSupported: false } });
+
+  expect(
+    screen.getByText("This iPhone can’t read NFC tags."),
+  ).toBeOnTheScreen();
+  expect(getPairButton()).toBeDisabled();
+});
+
+test("does not present unreadable docks as an empty list", async () => {
+  await renderDocks({ state: { unreadableKeys: ["docks"] } });
+
+  expect(screen.getByText("Some saved data can’t be read")).toBeOnTheScreen();
+  expect(screen.queryByText("No docks yet")).toBeNull();
+});
+
+test("links to the help for a lost dock", async () => {
+  const phone = await renderDocks();
+
+  await pressButton(phone, "Lost a dock?");
+
+  expect(screen.getByRole("heading", { name: "Help" })).toBeOnTheScreen();
+});
+
+describe("opened to pair a dock", () => {
+  async function renderPairing() {
+    const phone = await renderApp({ state: { docks: [] } });
+    await pressButton(phone, /^Tap dock to block/);
+    return phone;
+  }
+
+  test("returns to the caller after pairing", async () => {
+    const phone = await renderPairing();
+
+    await phone.presentTag(hallDock.tagUid);
+    await saveDockName(phone, "Hall");
+
+    expect(screen.getByRole("button", { name: "Settings" })).toBeOnTheScreen();
+  });
+
+  test("starts the scan only once", async () => {
+    const phone = await renderPairing();
+
+    await phone.failScan("cancelled");
+    await pressButton(phone, "Cancel");
+
+    expect(phone.countCalls("dockReader.scan")).toBe(1);
+  });
+});

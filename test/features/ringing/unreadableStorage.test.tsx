@@ -1,0 +1,82 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { hallDock } from "../../support/builders";
+import { pressButton } from "../../support/pressButton";
+import { renderRingingApp, SCAN_ERROR } from "../../support/ringingScreen";
+
+const BANNER_TITLE = "Some saved data can’t be read";
+
+/** Relaunches the ringing app with a corrupt docks value. */
+async function renderWithCorruptDocks() {
+  const phone = await renderRingingApp();
+  const validDocks = phone.storage.entries.docks!;
+  await phone.closeApp();
+  phone.storage.entries.docks = "{corrupt";
+  await phone.openApp();
+  return { phone, validDocks };
+}
+
+test("unreadable docks show the banner, lift no requirement and are not overwritten", async () => {
+  const { phone } = await renderWithCorruptDocks();
+
+  expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+  expect(screen.getByText("Get up and go to your dock")).toBeOnTheScreen();
+  expect(phone.storage.entries.docks).toBe("{corrupt");
+});
+
+test("a scan blames the storage, not the dock", async () => {
+  const { phone } = await renderWithCorruptDocks();
+
+  await phone.scanDock(hallDock);
+
+  expect(screen.getByText(/^Some of your saved data/)).toBeOnTheScreen();
+  expect(screen.queryByText(SCAN_ERROR)).toBeNull();
+});
+
+test("a successful retry removes the banner and lets the dock end the alarm", async () => {
+  const { phone, validDocks } = await renderWithCorruptDocks();
+  phone.storage.entries.docks = validDocks;
+
+  await pressButton(phone, "Try again");
+  expect(screen.queryByText(BANNER_TITLE)).toBeNull();
+  await phone.scanDock(hallDock);
+
+  expect(phone.isAudible()).toBe(false);
+});
+
+test("Start over appears only after a retry has failed", async () => {
+  const { phone } = await renderWithCorruptDocks();
+  expect(screen.queryByText("Start over")).toBeNull();
+
+  await pressButton(phone, "Try again");
+
+  expect(screen.getByRole("button", { name: "Start over" })).toBeOnTheScreen();
+});
+
+describe("after Start over", () => {
+  async function renderAfterReset() {
+    const { phone } = await renderWithCorruptDocks();
+    await pressButton(phone, "Try again");
+    await pressButton(phone, "Start over");
+    await fireEvent.press(
+      screen.getAllByRole("button", { name: "Start over" }).at(-1)!,
+    );
+    await phone.settle();
+    return phone;
+  }
+
+  test("the unreadable value has a backup", async () => {
+    const phone = await renderAfterReset();
+
+    expect(phone.readStored("docks")).toEqual([]);
+    expect(Object.values(phone.storage.entries)).toContain("{corrupt");
+  });
+
+  test("the alarm can be stopped, because no dock is left", async () => {
+    const phone = await renderAfterReset();
+
+    await pressButton(phone, "Stop");
+
+    expect(phone.isAudible()).toBe(false);
+  });
+});
