@@ -48,9 +48,10 @@ export function computeWakeStats(
 
 function findLastStoredFailure(events: readonly WakeEvent[]) {
   for (let index = events.length - 1; index >= 0; index -= 1) {
-    const event = events[index];
-    if (event && !isWoken(event)) {
-      return event;
+    // Inlines `isWoken`, because an unbroken streak reads the whole history.
+    const method = events[index]?.method;
+    if (method !== "dock" && method !== "stop") {
+      return events[index];
     }
   }
   return undefined;

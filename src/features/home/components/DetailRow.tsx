@@ -16,7 +16,9 @@ interface DetailRowProps extends ComponentProps<typeof IconLabel> {
 export function DetailRow({ action, ...labelProps }: DetailRowProps) {
   return (
     <Row justify="space-between" gap="none" style={styles.row}>
-      <IconLabel {...labelProps} />
+      <Row shrink style={styles.label}>
+        <IconLabel {...labelProps} />
+      </Row>
       {action && (
         <Touchable
           aria-label={action.accessibilityLabel ?? action.label}
@@ -34,6 +36,7 @@ export function DetailRow({ action, ...labelProps }: DetailRowProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE },
+  label: { paddingVertical: spacing.sm },
   // The negative margin aligns the text of the 44-point target with the card's edge.
   action: {
     justifyContent: "center",

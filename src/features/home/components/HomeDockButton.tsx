@@ -22,7 +22,7 @@ import { useDockCaption } from "../hooks/useDockCaption";
 import { useTransientValue } from "../hooks/useTransientValue";
 
 const CHECK_MARK_DURATION_MS = 1500;
-const MIN_DOCK_SIZE = 120;
+const MIN_DOCK_SIZE = 140;
 const MAX_DOCK_SIZE = 234;
 
 /** `reservedHeight` is the height, in points, of the rest of the screen. */

@@ -35,7 +35,11 @@ function HistoryRow({ icon, tone, title, epochMs, detail }: HistoryRowProps) {
       <IconCircle icon={icon} tone={tone} size={40} />
       <Column fill>
         <AppText variant="bodyStrong">{title}</AppText>
-        {detail ? <AppText>{detail}</AppText> : null}
+        {detail ? (
+          <AppText variant="secondary" color="onSurface">
+            {detail}
+          </AppText>
+        ) : null}
         <AppText variant="secondary">{`${formatDateWithYear(epochMs)} · ${formatTime(epochMs)}`}</AppText>
       </Column>
     </Row>

@@ -1,0 +1,80 @@
+import { computeStats } from "../../../src/core/stats/computeStats";
+import { listRecentRecords } from "../../../src/core/stats/listRecentRecords";
+import {
+  buildActiveSession,
+  buildEndedSession,
+  buildPassUse,
+  buildState,
+  buildWakeEvent,
+  type StateOverrides,
+} from "../../support/builders";
+import { toEpochMs, toZonedInstant } from "../../support/time";
+
+function computeWeek(state: StateOverrides) {
+  return computeStats(buildState(state), 7, toZonedInstant("12:00"));
+}
+
+describe("passes used", () => {
+  test("counts only the passes of the period", () => {
+    const passUses = [
+      buildPassUse({ usedAt: toEpochMs("2027-01-04 23:59") }),
+      buildPassUse(),
+    ];
+    expect(computeWeek({ passUses }).passCount).toBe(1);
+  });
+
+  test("leaves out revocations", () => {
+    expect(
+      computeWeek({ passUses: [buildPassUse({ isRevocation: true })] })
+        .passCount,
+    ).toBe(0);
+  });
+});
+
+describe("hasHistory", () => {
+  test.each([
+    [
+      "an alarm before the period",
+      {
+        wakeEvents: [
+          buildWakeEvent({ firedAt: toEpochMs("2026-01-01 06:00") }),
+        ],
+      },
+    ],
+    ["an ended block", { sessions: [buildEndedSession()] }],
+    ["an active block", { activeState: { sessions: [buildActiveSession()] } }],
+    ["a pass", { passUses: [buildPassUse()] }],
+  ])("is true after %s", (_name, state) => {
+    expect(computeWeek(state).hasHistory).toBe(true);
+  });
+
+  test("is false after a timer that blocked nothing", () => {
+    expect(
+      computeWeek({
+        sessions: [buildEndedSession({ kind: "timer", groupId: null })],
+      }).hasHistory,
+    ).toBe(false);
+  });
+});
+
+describe("listRecentRecords", () => {
+  test("finds a record that precedes hundreds of older ones", () => {
+    const instants = [100, ...Array(900).fill(1), 101, ...Array(900).fill(2)];
+    expect(listRecentRecords(instants, (instant) => instant, 100)).toEqual([
+      100, 101,
+    ]);
+  });
+
+  test("reads no more records of a longer history", () => {
+    function countReads(oldRecordCount: number) {
+      const getInstant = jest.fn((instant) => instant);
+      listRecentRecords(
+        [...Array(oldRecordCount).fill(1), 100],
+        getInstant,
+        100,
+      );
+      return getInstant.mock.calls.length;
+    }
+    expect(countReads(14_600)).toBe(countReads(1460));
+  });
+});
