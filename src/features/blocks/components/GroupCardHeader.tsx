@@ -46,12 +46,14 @@ export function GroupCardHeader({
     <Row gap="md">
       <IconCircle {...STATUS_ICONS[statusKind]} />
       <Column fill>
-        <Row wrap gap="xs" align="baseline">
-          <AppText variant="cardTitle">{group.name}</AppText>
+        <AppText variant="cardTitle">
+          {group.name}
           {isDefault && (
-            <AppText variant="secondary">{t("blocks.card.default")}</AppText>
+            <AppText variant="secondary">
+              {t("blocks.card.defaultSuffix")}
+            </AppText>
           )}
-        </Row>
+        </AppText>
         <AppText variant="secondary">
           {formatSelection(group.selection)}
         </AppText>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { formatSelection } from "../../../core/i18n/formatSelection";
 import { ErrorText } from "../../../ui/ErrorText";
 import { NavigationRow } from "../../../ui/rows";
 import { CARD_PADDING, spacing } from "../../../ui/theme/spacing";
@@ -27,7 +26,6 @@ export function SelectionRow({ disabled }: { disabled: boolean }) {
               })
             : t("blocks.editor.selectionPrompt")
         }
-        hint={selection ? formatSelection(selection) : undefined}
         disabled={disabled}
         onPress={openPicker}
       />

@@ -1,18 +1,18 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { permissionsAtom } from "../../../atoms/deviceAtoms";
 import { requestPermissionAtom } from "../../../atoms/permissionAtoms";
-import {
-  formatFieldError,
-  formatRefusal,
-} from "../../../core/i18n/formatRefusal";
+import { formatFieldError } from "../../../core/i18n/formatRefusal";
 import { useDependencies } from "../../../hooks/useDependencies";
 import { useExclusiveTask } from "../../../hooks/useExclusiveTask";
 import type { GroupFormValues } from "../groupForm";
+
+/** Marks the one error of this field that is not a refusal. */
+const PICKER_ERROR_TYPE = "pickerFailed";
 
 /** Connects the form's `selection` to the system picker. */
 export function useSelectionField() {
@@ -21,9 +21,9 @@ export function useSelectionField() {
   const { screenTime: permissionStatus } = useAtomValue(permissionsAtom);
   const requestPermission = useSetAtom(requestPermissionAtom);
   const { runTask } = useExclusiveTask();
-  const { control, setValue, trigger } = useFormContext<GroupFormValues>();
+  const { control, setError, setValue, trigger } =
+    useFormContext<GroupFormValues>();
   const { field, fieldState } = useController({ control, name: "selection" });
-  const [pickerError, setPickerError] = useState<string>();
 
   // A revocation invalidates the token of the draft too, which would shield nothing.
   useEffect(() => {
@@ -34,13 +34,12 @@ export function useSelectionField() {
 
   async function pickSelection() {
     Keyboard.dismiss();
-    setPickerError(undefined);
     const status =
       permissionStatus === "notDetermined"
         ? await requestPermission("screenTime")
         : permissionStatus;
     if (status !== "granted") {
-      setPickerError(formatRefusal({ code: "screenTimeRequired" }));
+      setError("selection", { message: "screenTimeRequired" });
       return;
     }
     try {
@@ -51,13 +50,16 @@ export function useSelectionField() {
         await trigger("selection");
       }
     } catch {
-      setPickerError(t("blocks.editor.pickerFailed"));
+      setError("selection", { type: PICKER_ERROR_TYPE });
     }
   }
 
   return {
     selection: field.value,
-    error: pickerError ?? formatFieldError(fieldState.error),
+    error:
+      fieldState.error?.type === PICKER_ERROR_TYPE
+        ? t("blocks.editor.pickerFailed")
+        : formatFieldError(fieldState.error),
     openPicker: () => runTask(pickSelection),
   };
 }

@@ -8,7 +8,8 @@ import { AppText } from "../../../ui/AppText";
 import { Figure } from "../../../ui/Figure";
 import { ProgressRing } from "../../../ui/ProgressRing";
 
-const RING_SIZE = 300;
+/** Leaves room for "8:00:00" at the largest text size. */
+const RING_SIZE = 308;
 const RING_STROKE_WIDTH = 16;
 
 /** The only part of the running timer that renders each second. */
