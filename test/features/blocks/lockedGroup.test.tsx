@@ -1,0 +1,70 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import {
+  buildActiveSession,
+  buildGroup,
+  buildSchedule,
+  hallDock,
+} from "../../support/builders";
+import { pressButton } from "../../support/pressButton";
+import { toEpochMs } from "../../support/time";
+import { getButton, openGroup } from "./support";
+
+const state = { blockGroups: [buildGroup()], schedules: [buildSchedule()] };
+
+test("a dock-required block makes the group and its schedules read-only", async () => {
+  await openGroup({ now: "10:00", state });
+
+  expect(screen.getByText("This group is locked")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Name")).not.toBeOnTheScreen();
+  expect(getButton(/^Apps and websites/)).toBeDisabled();
+  expect(getButton("9:00 AM – 5:00 PM")).toBeDisabled();
+  expect(screen.queryAllByRole("switch", { disabled: false })).toEqual([]);
+  expect(
+    screen.queryAllByRole("button", { name: /Save|Delete|Add schedule/ }),
+  ).toEqual([]);
+});
+
+test("a dock scan makes a locked group editable", async () => {
+  const phone = await openGroup({ now: "10:00", state });
+
+  await phone.scanDock(hallDock, "Unlock");
+
+  expect(getButton("Save")).toBeOnTheScreen();
+});
+
+test("a locked group links to the emergency pass", async () => {
+  const phone = await openGroup({ now: "10:00", state });
+
+  await pressButton(phone, "Emergency pass");
+
+  expect(
+    screen.getByRole("heading", { name: "Emergency pass" }),
+  ).toBeOnTheScreen();
+});
+
+test("a window that opens during an edit locks the form and keeps the draft", async () => {
+  const phone = await openGroup({ now: "08:59", state });
+  await fireEvent.changeText(screen.getByLabelText("Name"), "Feeds");
+
+  await phone.advanceTo("09:00");
+  await phone.scanDock(hallDock, "Unlock");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Feeds");
+});
+
+test("cancelling a timer leaves the group locked while its window is open", async () => {
+  const timer = buildActiveSession({
+    kind: "timer",
+    startedAt: toEpochMs("08:50"),
+    plannedEnd: toEpochMs("09:30"),
+  });
+  const phone = await openGroup({
+    now: "09:10",
+    state: { ...state, activeState: { sessions: [timer] } },
+  });
+
+  await pressButton(phone, "Cancel timer");
+
+  expect(getButton("Unlock")).toBeOnTheScreen();
+});
