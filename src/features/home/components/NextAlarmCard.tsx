@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { docksAtom } from "../../../atoms/stateAtoms";
+import { useAcceptedDocksLabel } from "../../../hooks/useAcceptedDocksLabel";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { findById } from "../../../models/StoredState";
 import { AppText } from "../../../ui/AppText";
 import { Badge } from "../../../ui/Badge";
 import { Card } from "../../../ui/Card";
@@ -18,21 +16,12 @@ import { spacing } from "../../../ui/theme/spacing";
 import { useNextAlarmStatus } from "../hooks/useNextAlarmStatus";
 import { NextAlarmDetails, type NextAlarmProps } from "./NextAlarmDetails";
 
-function AcceptedDockBadge({ dockIds }: { dockIds: string[] }) {
-  const { t } = useTranslation();
-  const firstDock = findById(useAtomValue(docksAtom), dockIds[0] ?? null);
-  const label =
-    dockIds.length > 1
-      ? t("home.nextAlarm.dockCount", { count: dockIds.length })
-      : (firstDock?.name ?? t("home.nextAlarm.anyDock"));
-  return <Badge icon={DOCK_ICON} label={label} />;
-}
-
 export function NextAlarmCard({ alarm, onDismissEarly }: NextAlarmProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDay, formatRemainingTime, getTimeParts } =
     useFormatters();
+  const docksLabel = useAcceptedDocksLabel(alarm.acceptedDockIds);
   const status = useNextAlarmStatus(alarm);
   const remainingTime = formatRemainingTime(
     alarm.nextFireAt - status.now.epochMs,
@@ -62,9 +51,7 @@ export function NextAlarmCard({ alarm, onDismissEarly }: NextAlarmProps) {
           variant="label"
           label={t("home.nextAlarm.countdown", { remainingTime })}
         />
-        {alarm.requireDock && (
-          <AcceptedDockBadge dockIds={alarm.acceptedDockIds} />
-        )}
+        {alarm.requireDock && <Badge icon={DOCK_ICON} label={docksLabel} />}
       </Row>
       <Figure parts={getTimeParts(alarm.nextFireAt)} />
       <AppText color="onSurfaceVariant">
