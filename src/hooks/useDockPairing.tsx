@@ -120,7 +120,6 @@ export function useDockPairing({ onPaired }: DockPairingOptions = {}) {
         {pendingPairing && (
           <PromptDialog
             visible
-            icon={DOCK_ICON}
             title={t("docks.pairing.nameTitle")}
             message={t("docks.pairing.nameMessage")}
             label={t("docks.pairing.nameLabel")}

@@ -48,7 +48,8 @@ export function PassForm({ target, description, onConfirm }: PassFormProps) {
   const now = useCurrentInstant(millisecondsInMinute);
   const balance = getPassBalance(useAtomValue(storedStateAtom), now);
   const isAvailable = balance.status === "available";
-  const isKeyboardVisible = useIsKeyboardVisible();
+  // The keyboard and the storage banner each take a large part of a small screen.
+  const isCompact = useIsKeyboardVisible() || balance.status === "unreadable";
   const reportInput = useInteractionReporter();
   const { countdown, startCountdown, cancelCountdown } = useHoldCountdown();
   const { control, trigger, clearErrors } = useForm({
@@ -101,7 +102,7 @@ export function PassForm({ target, description, onConfirm }: PassFormProps) {
         <HoldButton
           countdown={countdown}
           disabled={!isAvailable}
-          compact={isKeyboardVisible}
+          compact={isCompact}
           onStart={startHold}
           onCancel={cancelCountdown}
         />
@@ -112,7 +113,7 @@ export function PassForm({ target, description, onConfirm }: PassFormProps) {
         <PassSummary
           balance={balance}
           description={description}
-          compact={isKeyboardVisible}
+          compact={isCompact}
         />
         {isAvailable ? (
           <TextField

@@ -9,7 +9,7 @@ import type {
 import { useDependencies } from "../../../hooks/useDependencies";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { AppText } from "../../../ui/AppText";
-import { CheckMark } from "../../../ui/CheckMark";
+import { DockIllustration } from "../../../ui/DockIllustration";
 import { Figure } from "../../../ui/Figure";
 import { GradientScreen } from "../../../ui/GradientScreen";
 import { IconLabel } from "../../../ui/IconLabel";
@@ -65,7 +65,7 @@ export function DismissalConfirmation({
       {/* Without a label, VoiceOver reads all of its text as one button. */}
       <Pressable role="button" onPress={onClose} style={styles.content}>
         <Column grow align="center" justify="center" gap="lg">
-          <CheckMark size={104} />
+          <DockIllustration tone="wake" glyph="check" size={200} />
           <AppText centered variant="display">
             {title}
           </AppText>

@@ -47,7 +47,7 @@ export function RingingView({
     : { label: t("ringing.stop"), onPress: () => runCommand(stopRinging()) };
 
   const footer = (
-    <Column gap="sm" style={styles.footer}>
+    <Column gap="md" style={styles.footer}>
       {requireDock && outcome && <ScanOutcomeBanner outcome={outcome} />}
       <Button {...mainAction} variant="light" size="large" />
       <Button
@@ -62,8 +62,9 @@ export function RingingView({
 
   return (
     <GradientScreen footer={footer}>
-      <StorageBanner />
-      <View style={styles.topSpacer} />
+      <View style={styles.top}>
+        <StorageBanner />
+      </View>
       <Column>
         <RingingClock />
         <AppText centered role="heading" variant="headline" weight="medium">
@@ -87,6 +88,7 @@ export function RingingView({
 }
 
 const styles = StyleSheet.create({
-  topSpacer: { flexGrow: 0.15 },
+  // Takes a small share of the free height; the illustration takes the rest.
+  top: { flexGrow: 0.18, paddingTop: spacing.sm },
   footer: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
 });
