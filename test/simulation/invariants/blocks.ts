@@ -1,0 +1,222 @@
+import assert from "node:assert/strict";
+
+import { listEndedSessions } from "../../../src/core/storage/history";
+import type { ActiveSession } from "../../../src/models/Session";
+import { findById, type StoredState } from "../../../src/models/StoredState";
+import { MINUTE_MS } from "../../support/time";
+import { GROUP_IDS } from "../arbitraries/records";
+import type { UserAction } from "../arbitraries/steps";
+import { selectTargets } from "../createCommand";
+import type { Observation } from "../Observer";
+import type { Check, Simulation } from "../Simulation";
+import { hasScannedDock } from "./scans";
+
+/** The extension evaluates the plan this far ahead. */
+const BOUNDARY_TOLERANCE_MS = 15_000;
+
+function findSession(state: StoredState, groupId: string) {
+  return state.activeState.sessions.find((item) => item.groupId === groupId);
+}
+
+/** Lists the alarms with a sleep block on the group that fire within the shortest one. */
+function listBedtimeAlarms({ state, now }: Observation, groupId: string) {
+  return state.alarms.filter(
+    ({ sleepBlock, nextFireAt }) =>
+      state.activeState.releasedWindows.length === 0 &&
+      sleepBlock?.groupId === groupId &&
+      (nextFireAt ?? Infinity) - now.epochMs <= 15 * MINUTE_MS,
+  );
+}
+
+export function needsDock(
+  observation: Observation,
+  session: ActiveSession,
+): boolean {
+  const group = findById(observation.state.blockGroups, session.groupId);
+  return session.kind === "timer" || !group
+    ? session.requireDockToCancel
+    : group.requireDockToUnlock ||
+        listBedtimeAlarms(observation, group.id).length > 0;
+}
+
+function mayEndSession(
+  action: UserAction,
+  previous: Observation,
+  session: ActiveSession,
+): boolean {
+  const { state } = previous;
+  const targets = selectTargets(action, state);
+  const hasScan = hasScannedDock(action, state);
+  const hasSleepBlock =
+    session.kind === "scheduled" &&
+    state.alarms.some(
+      ({ sleepBlock }) => sleepBlock?.groupId === session.groupId,
+    );
+  switch (action.name) {
+    case "unblockAllWithDock":
+      return hasScan;
+    case "stopSession":
+      return (
+        targets.sessionId === session.id &&
+        (hasScan || !needsDock(previous, session))
+      );
+    case "spendPassOnSession":
+      return targets.sessionId === session.id;
+    case "dismissWithDock":
+    case "dismissEarly":
+      return hasScan && hasSleepBlock;
+    case "spendPassOnRinging":
+      return hasSleepBlock;
+    case "saveGroup":
+    case "deleteGroup":
+      return (
+        targets.groupId === session.groupId && !needsDock(previous, session)
+      );
+    default:
+      return false;
+  }
+}
+
+const ALARM_EDITS = [
+  "saveAlarm",
+  "toggleAlarm",
+  "deleteAlarm",
+  "skipNextOccurrence",
+];
+
+/**
+ * A block ends or shortens only by a paired dock, a pass, its planned end, a
+ * revocation, or a Stop or an edit where it needs no dock. Schedules and timers
+ * follow the clock, so only tap sessions are checked across a change of it.
+ */
+export function checkBlockEndings(simulation: Simulation): Check {
+  const { phone, observer, statistics } = simulation;
+  const releasedGroupIds = new Set<string>();
+
+  return (previous, { now, state }) => {
+    const { action } = simulation;
+    for (const groupId of GROUP_IDS) {
+      const session = findSession(previous.state, groupId);
+      if (
+        !session ||
+        (simulation.hasUndatedClockChange && session.kind !== "tap")
+      ) {
+        continue;
+      }
+      if (action && mayEndSession(action, previous, session)) {
+        releasedGroupIds.add(groupId);
+      }
+      const nextSession = findSession(state, groupId);
+      const endMs = nextSession
+        ? (nextSession.plannedEnd ?? Infinity)
+        : now.epochMs;
+      // An alarm edit can remove a future sleep block that the window would run into.
+      const losesFutureWindow =
+        nextSession &&
+        action &&
+        ALARM_EDITS.includes(action.name) &&
+        !findById(
+          listBedtimeAlarms(previous, groupId),
+          selectTargets(action, previous.state).alarmId,
+        );
+      assert.ok(
+        endMs >= (session.plannedEnd ?? Infinity) ||
+          // A window without a gap in the coming week has no planned end yet.
+          (session.kind === "scheduled" &&
+            !session.plannedEnd &&
+            nextSession &&
+            !action) ||
+          losesFutureWindow ||
+          releasedGroupIds.has(groupId) ||
+          phone.state.permissions.screenTime !== "granted",
+        `The ${session.kind} session of ${groupId} ends at ${endMs}, before ${session.plannedEnd}`,
+      );
+      if (
+        nextSession &&
+        nextSession.pauses.length > session.pauses.length &&
+        action
+      ) {
+        assert.ok(
+          hasScannedDock(action, previous.state),
+          `${groupId} was paused without a dock`,
+        );
+      }
+      if (!nextSession) {
+        const record = listEndedSessions(state).find(
+          (item) =>
+            item.groupId === groupId && item.startedAt === session.startedAt,
+        );
+        assert.ok(
+          record || simulation.hasUndatedClockChange,
+          `The session of ${groupId} ended without a record`,
+        );
+        statistics.add(`block ended by ${record?.endedBy}`);
+      }
+    }
+    // While keys are unreadable, an ending can stay in memory until they are read.
+    if (!observer.hasUnreadableKeys) {
+      releasedGroupIds.clear();
+    }
+  };
+}
+
+function getExpectedStatus(
+  { state, now }: Observation,
+  groupId: string,
+): string {
+  const session = findSession(state, groupId);
+  if (!session) {
+    return "clear";
+  }
+  return session.pauses.some(
+    ({ startMs, endMs }) => startMs <= now.epochMs && now.epochMs < endMs,
+  )
+    ? "paused"
+    : "shielded";
+}
+
+export function getShieldStatus(
+  { phone }: Simulation,
+  groupId: string,
+): string {
+  const store = phone.state.screenTime.stores[groupId];
+  if (!store) {
+    return "clear";
+  }
+  return store.token === null ? "paused" : "shielded";
+}
+
+/** The shields are those of the open app, except while a callback is early or late. */
+export function checkShieldsFollowSessions(simulation: Simulation): Check {
+  const { phone } = simulation;
+  const mismatches = new Map<
+    string,
+    { sinceMs: number; description: string }
+  >();
+
+  return (_previous, current) => {
+    const { elapsedMs, faults, permissions } = phone.state;
+    const maxDelayMs = Math.max(BOUNDARY_TOLERANCE_MS, faults.callbackOffsetMs);
+    for (const groupId of GROUP_IDS) {
+      const mismatch = mismatches.get(groupId);
+      assert.ok(
+        !mismatch || elapsedMs - mismatch.sinceMs <= maxDelayMs,
+        mismatch?.description,
+      );
+      const actual = getShieldStatus(simulation, groupId);
+      const expected = getExpectedStatus(current, groupId);
+      if (
+        actual === expected ||
+        !simulation.isSynced ||
+        permissions.screenTime !== "granted"
+      ) {
+        mismatches.delete(groupId);
+      } else {
+        const description = `${groupId} is ${actual} instead of ${expected}`;
+        if (mismatch?.description !== description) {
+          mismatches.set(groupId, { sinceMs: elapsedMs, description });
+        }
+      }
+    }
+  };
+}

@@ -1,0 +1,17 @@
+import type { StoredState } from "../../../src/models/StoredState";
+import type { UserAction } from "../arbitraries/steps";
+
+// The invariants use no predicate of src/core here, so that a fault in one is visible.
+
+/** Tests whether `action` scanned one of `dockIds`. Empty means any paired dock. */
+export function hasScannedDock(
+  action: UserAction | null,
+  state: StoredState,
+  dockIds: string[] = [],
+): boolean {
+  return state.docks.some(
+    ({ id, tagUid }) =>
+      tagUid === action?.tagUid &&
+      (dockIds.length === 0 || dockIds.includes(id)),
+  );
+}
