@@ -11,6 +11,8 @@ export const activeStateSchema = z.object({
   alarmsAdvancedTo: instantSchema.nullable(),
   blocksAdvancedTo: instantSchema.nullable(),
 
+  /** The `stoppedAtMs` of the newest stop log entry that has been applied. */
+  lastAppliedStopAt: instantSchema.nullable(),
   ringingOccurrences: z.array(occurrenceSchema),
   /** The test alarm, until it fires. */
   testOccurrence: occurrenceSchema.nullable(),
@@ -50,6 +52,7 @@ export type ActiveState = z.infer<typeof activeStateSchema>;
 export const EMPTY_ACTIVE_STATE: ActiveState = {
   alarmsAdvancedTo: null,
   blocksAdvancedTo: null,
+  lastAppliedStopAt: null,
   ringingOccurrences: [],
   testOccurrence: null,
   lastFirings: {},

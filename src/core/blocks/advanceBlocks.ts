@@ -1,5 +1,3 @@
-import { millisecondsInDay } from "date-fns/constants";
-
 import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { MAX_CATCH_UP_MS } from "../alarms/advanceAlarms";
 import { listTimerOccurrences } from "../alarms/occurrences";
@@ -13,6 +11,7 @@ import {
   findTimerSession,
   upsertSession,
 } from "./sessions";
+import { isOverrideCurrent } from "./sleepWindows";
 import { getPlanningPeriod, listWindows, MAX_RELEASE_MS } from "./windows";
 
 /** Keeps a clock that was set back from lengthening a timer, a pause or a release. */
@@ -132,8 +131,8 @@ export function advanceBlocks(
   return updateActiveState(nextState, {
     blocksAdvancedTo: nowMs,
     releasedWindows: releasedWindows.filter(({ endMs }) => endMs > nowMs),
-    sleepWindowOverrides: sleepWindowOverrides.filter(
-      ({ occurrenceAt }) => occurrenceAt + millisecondsInDay > nowMs,
+    sleepWindowOverrides: sleepWindowOverrides.filter((override) =>
+      isOverrideCurrent(state, override, nowMs),
     ),
   });
 }

@@ -1,9 +1,17 @@
-import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+} from "date-fns/constants";
 
 import type { Alarm, SleepBlock } from "../../models/Alarm";
 import type { Interval, WeeklyRange } from "../../models/BlockPlan";
-import { type StoredState, updateActiveState } from "../../models/StoredState";
-import { isSameOccurrence } from "../alarms/occurrences";
+import {
+  findById,
+  type StoredState,
+  updateActiveState,
+} from "../../models/StoredState";
+import { isOccurrenceSkipped, isSameOccurrence } from "../alarms/occurrences";
 import { getMinuteOfDay } from "../time/getNextOccurrence";
 import { resolveWeeklyRanges } from "../time/weeklyRanges";
 import { createWeeklyRanges } from "./scheduleRanges";
@@ -62,6 +70,22 @@ export function listSleepWindows(
     // An occurrence before `savedAt` never rang, so no scan would end its block.
     return occurrenceAt <= alarm.savedAt ? [] : [window];
   });
+}
+
+/**
+ * An override lasts until a day after its occurrence. Only a skip has one far ahead;
+ * any other was left by a clock set back, and its occurrence will ring again.
+ */
+export function isOverrideCurrent(
+  state: StoredState,
+  { alarmId, occurrenceAt }: { alarmId: string; occurrenceAt: number },
+  nowMs: number,
+): boolean {
+  if (occurrenceAt <= nowMs || isSameOccurrence(occurrenceAt, nowMs)) {
+    return nowMs < occurrenceAt + millisecondsInDay;
+  }
+  const alarm = findById(state.alarms, alarmId);
+  return alarm !== undefined && isOccurrenceSkipped(alarm, occurrenceAt);
 }
 
 export function removeSleepWindowOverride(

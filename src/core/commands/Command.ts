@@ -21,7 +21,10 @@ export interface Command {
   mode: "edit" | "blockEdit" | "immediate";
   /** The command is refused if one of these keys is unreadable. */
   requiredKeys: readonly StorageKey[];
-  /** Whether it counts as an interaction with what rings, even if it is refused. */
+  /**
+   * Whether it counts as an interaction with what rings, even if it is refused.
+   * While anything rings, only an interaction updates the alarms that iOS holds.
+   */
   isInteraction?: boolean;
   /** Pure. `state` has been advanced to `context.now`. */
   applyRule(state: StoredState, context: CommandContext): StoredState | Refusal;

@@ -1,6 +1,6 @@
 import type { StopLogEntry } from "../../models/AlarmPlan";
 import type { Occurrence } from "../../models/Occurrence";
-import type { StoredState } from "../../models/StoredState";
+import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { advanceAlarms } from "../alarms/advanceAlarms";
 import { getMissedDeadline } from "../alarms/occurrences";
 import {
@@ -9,7 +9,7 @@ import {
   recordInteraction,
 } from "../alarms/ringing";
 import { advanceBlocks } from "../blocks/advanceBlocks";
-import { areKeysReadable } from "../storage/storageKeys";
+import { ALARM_KEYS, areKeysReadable } from "../storage/storageKeys";
 import { withSupportedTimeZone, type ZonedInstant } from "../time/localTime";
 
 function advanceTo(
@@ -26,7 +26,7 @@ function advanceTo(
   );
 }
 
-/** Idempotent, because an entry is read again until the stop log is trimmed. */
+/** Idempotent, because an entry is read again if `ALARM_KEYS` were unreadable. */
 function applySystemStop(
   state: StoredState,
   { stoppedAtMs, endsPlainOccurrences }: StopLogEntry,
@@ -52,7 +52,11 @@ export function advanceState(
   createId: () => string,
 ): StoredState {
   let nextState = state;
-  for (const entry of stopLog) {
+  // After the clock was set back, an untrimmed entry would pass for a new one.
+  const lastAppliedIndex = stopLog.findIndex(
+    ({ stoppedAtMs }) => stoppedAtMs === state.activeState.lastAppliedStopAt,
+  );
+  for (const entry of stopLog.slice(lastAppliedIndex + 1)) {
     const { stoppedAtMs, timeZone } = entry;
     // An entry is later than `now` only if the clock has been set back since.
     if (stoppedAtMs > now.epochMs) {
@@ -68,6 +72,11 @@ export function advanceState(
       nextState = advanceTo(nextState, instant, createId);
     }
     nextState = applySystemStop(nextState, entry);
+    if (areKeysReadable(state, ALARM_KEYS)) {
+      nextState = updateActiveState(nextState, {
+        lastAppliedStopAt: stoppedAtMs,
+      });
+    }
   }
   return advanceTo(nextState, now, createId);
 }

@@ -111,7 +111,7 @@ export function dismissEarly(alarmId: string): Command {
       liftSleepBlock(nextState, alarm, alarm.nextFireAt, "dock", now)
     );
   });
-  return { ...command, mode: "immediate" };
+  return { ...command, mode: "immediate", isInteraction: true };
 }
 
 /** Rings in one minute with the next alarm's sound, and needs no dock. */

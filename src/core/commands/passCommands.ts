@@ -63,7 +63,7 @@ export function spendPass(target: PassTarget, reasonInput: string): Command {
   return {
     mode: "immediate",
     requiredKeys: isRingingTarget ? PASS_KEYS : [...PASS_KEYS, ...BLOCK_KEYS],
-    isInteraction: isRingingTarget,
+    isInteraction: true,
     applyRule(state, context) {
       const reason = parseTextInput(reasonInputSchema, reasonInput);
       if (isRefusal(reason)) {

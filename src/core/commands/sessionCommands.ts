@@ -87,6 +87,7 @@ export function unblockAllWithDock(): Command {
   return {
     mode: "immediate",
     requiredKeys: SESSION_KEYS,
+    isInteraction: true,
     applyRule: (state, context) =>
       validateScan(state, context) ??
       listBlockingSessions(state).reduce(
@@ -109,6 +110,7 @@ function createSessionCommand(
   return {
     mode,
     requiredKeys: SESSION_KEYS,
+    isInteraction: mode === "immediate",
     applyRule(state, context) {
       const session = findById(state.activeState.sessions, sessionId);
       return session

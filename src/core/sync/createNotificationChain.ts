@@ -5,6 +5,7 @@ import { getMissedDeadline } from "../alarms/occurrences";
 import { i18n } from "../i18n/i18n";
 import type { ScheduledNotification } from "../platform/NotificationScheduler";
 import { getAlertFileName } from "../sounds/builtInSounds";
+import { getOffsetMs } from "../time/localTime";
 import { createContentId } from "./createContentId";
 import { getOccurrenceIdPrefix } from "./notificationIds";
 import { getOccurrenceTitle } from "./occurrenceText";
@@ -47,11 +48,26 @@ export function createNotificationChain(
     // Without the system follow-up, only this is audible at zero media volume.
     presentInForeground: permissions.systemAlarms !== "granted",
   };
-  const idPrefix = getOccurrenceIdPrefix(occurrence, now.timeZone);
+  const { firedAt } = occurrence;
+  const { timeZone } = now;
+  const idPrefix = getOccurrenceIdPrefix(occurrence, timeZone);
   const contentId = createContentId(content);
-  return listAlertInstants(occurrence, now.epochMs).map((fireAtMs) => ({
-    id: `${idPrefix}.${contentId}.${fireAtMs}`,
-    fireAtMs,
-    ...content,
-  }));
+
+  return listAlertInstants(occurrence, now.epochMs).map((fireAtMs) => {
+    // The stop intent compares the id with the wall clock, which DST may have set back.
+    const shiftMs =
+      getOffsetMs(fireAtMs, timeZone) - getOffsetMs(firedAt, timeZone);
+    const alertIdPrefix =
+      shiftMs < 0
+        ? getOccurrenceIdPrefix(
+            { ...occurrence, firedAt: firedAt + shiftMs },
+            timeZone,
+          )
+        : idPrefix;
+    return {
+      id: `${alertIdPrefix}.${contentId}.${fireAtMs}`,
+      fireAtMs,
+      ...content,
+    };
+  });
 }

@@ -5,7 +5,7 @@ import {
 } from "date-fns/constants";
 
 import { findById, type StoredState } from "../../models/StoredState";
-import { selectPrimary } from "../alarms/occurrences";
+import { listScheduledAlarms, selectPrimary } from "../alarms/occurrences";
 import { findTimerSession } from "../blocks/sessions";
 import { i18n } from "../i18n/i18n";
 import {
@@ -85,7 +85,11 @@ export function planNotifications(
   input: Pick<SyncInput, "state" | "now" | "permissions">,
 ): ScheduledNotification[] {
   const { state, now, permissions } = input;
-  const horizonMs = now.epochMs + millisecondsInWeek;
+  // A skip can put the next alarm more than a week ahead.
+  const horizonMs = Math.max(
+    now.epochMs + millisecondsInWeek,
+    listScheduledAlarms(state.alarms)[0]?.nextFireAt ?? 0,
+  );
   const occurrences = listUpcomingOccurrences(state, horizonMs, now.timeZone);
   const currentOccurrence =
     selectPrimary(state.activeState.ringingOccurrences) ?? occurrences.shift();

@@ -53,7 +53,7 @@ function readDayOffsets(utcDayNumber: number, timeZone: string): DayOffsets {
   return { beforeMs, afterMs, transitionMs: toEpochMs(highMinute) };
 }
 
-function getOffsetMs(epochMs: number, timeZone: string): number {
+export function getOffsetMs(epochMs: number, timeZone: string): number {
   const utcDayNumber = Math.floor(epochMs / millisecondsInDay);
   let offsets = offsetCache.get(timeZone)?.get(utcDayNumber);
   if (!offsets) {

@@ -1,4 +1,6 @@
 import { dismissWithDock } from "../../../src/core/commands/ringingCommands";
+import { stopSession } from "../../../src/core/commands/sessionCommands";
+import { startTimer } from "../../../src/core/commands/timerCommands";
 import { buildAlarm, hallDock } from "../../support/builders";
 import { createTestPhone } from "../../support/createTestPhone";
 import { launchHeadless } from "../../support/launchHeadless";
@@ -59,6 +61,26 @@ test("a late stop intent does not revive a dismissed alarm whose plan is otherwi
 
   await phone.pressSystemStop();
   await phone.advanceTo("06:21");
+
+  expect(phone.alertingAlarm).toBeNull();
+});
+
+test("a timer that is cancelled while an alarm rings loses its system alarm", async () => {
+  const phone = createTestPhone({ state: { alarms: [buildAlarm()] } });
+  const app = await launchHeadless(phone);
+  await app.runCommand(
+    startTimer({
+      durationMin: 120,
+      groupId: null,
+      requireDockToCancel: false,
+      ringAtEnd: true,
+    }),
+  );
+  await phone.advanceTo("06:00");
+
+  await app.runCommand(stopSession(app.state.activeState.sessions[0].id));
+  await phone.closeApp();
+  await phone.advanceTo("07:00");
 
   expect(phone.alertingAlarm).toBeNull();
 });
