@@ -1,6 +1,7 @@
 import type { Occurrence } from "../../models/Occurrence";
 import { findById, type StoredState } from "../../models/StoredState";
 import { findGroupSession } from "../blocks/sessions";
+import { areKeysReadable, BLOCK_KEYS } from "../storage/storageKeys";
 
 export interface SleepBlockStatus {
   groupId: string;
@@ -21,6 +22,10 @@ function listSleepBlockStatuses(
   state: StoredState,
   occurrences: readonly Occurrence[],
 ): SleepBlockStatus[] {
+  // Shields stay as they are while a key is unreadable, so their end is unknown.
+  if (!areKeysReadable(state, BLOCK_KEYS)) {
+    return [];
+  }
   const groupIds = occurrences.map(
     ({ sourceId }) => findById(state.alarms, sourceId)?.sleepBlock?.groupId,
   );

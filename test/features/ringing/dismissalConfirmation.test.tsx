@@ -87,6 +87,18 @@ test("promises no unlock while a tap block holds the sleep block’s group", asy
   expect(screen.queryByText(/^Social/)).toBeNull();
 });
 
+test("promises no unlock while the schedules are unreadable", async () => {
+  const phone = await renderRingingApp({
+    ...buildSleepState(30),
+    unreadableKeys: ["schedules"],
+  });
+
+  await phone.scanDock(hallDock);
+
+  expect(screen.getByText("You’re up")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Social/)).toBeNull();
+});
+
 test("shows no time to get up for a timer", async () => {
   const activeState = {
     ringingOccurrences: [buildOccurrence({ source: "timer" })],
