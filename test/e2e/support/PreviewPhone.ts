@@ -50,6 +50,17 @@ export class PreviewPhone {
     });
   }
 
+  getButton(name: string): Locator {
+    return this.screen.getByRole("button", { name, exact: true });
+  }
+
+  /** Presses each named button on the phone's screen in turn. */
+  async pressButtons(...names: string[]): Promise<void> {
+    for (const name of names) {
+      await this.getButton(name).click();
+    }
+  }
+
   /** For example "Open app", "Leave app", "Force quit", "Next alarm" or "Sample data". */
   async pressPanelButton(name: string): Promise<void> {
     await this.panel.getByRole("button", { name, exact: true }).click();

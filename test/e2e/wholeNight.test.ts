@@ -1,0 +1,49 @@
+import { buildAlarm, buildGroup } from "../support/builders";
+import { toEpochMs } from "../support/time";
+import { setUpPreview } from "./support/setUpPreview";
+
+const openPhone = setUpPreview();
+
+const EVENING = "2027-01-10 21:00";
+const alarm = buildAlarm({
+  savedAt: toEpochMs(EVENING),
+  sleepBlock: { groupId: "social", bedtimeMin: 22 * 60, extraMin: 30 },
+});
+
+test("one scan ends the alarm and, 30 minutes later, the night's block", async () => {
+  const phone = await openPhone({
+    now: EVENING,
+    state: { alarms: [alarm], blockGroups: [buildGroup()] },
+  });
+  const countShieldedApps = () =>
+    phone.getButton("Chatter, restricted").count();
+  await phone.screen.getByText("Ready to ring, even on silent").waitFor();
+  await phone.pressPanelButton("Force quit");
+  expect(await countShieldedApps()).toBe(0);
+
+  await phone.advanceTo("2027-01-10 22:00");
+  expect(await countShieldedApps()).toBe(1);
+
+  await phone.advanceTo("06:00");
+  await phone.waitForSound(/system alarm/);
+  await phone.pressButtons("Stop");
+  await phone.advanceBy(15_000);
+  await phone.waitForSound(/system alarm/);
+
+  await phone.pressButtons("Scan dock");
+  await phone.waitForSound("app");
+  await phone.pressButtons("Scan dock");
+  await phone.presentTag("Hall");
+  await phone.waitForSound("none");
+  await phone.pressPanelButton("Force quit");
+
+  await phone.advanceTo("06:29");
+  expect(await countShieldedApps()).toBe(1);
+  await phone.advanceTo("06:32");
+  expect(await countShieldedApps()).toBe(0);
+
+  await phone.pressPanelButton("Open app");
+  await phone.screen.getByRole("tab", { name: "Stats" }).click();
+  await phone.screen.getByText("Up for 1 of 1 alarm").waitFor();
+  await phone.screen.getByLabel(/The most was 6 h 3\d min/).waitFor();
+});
