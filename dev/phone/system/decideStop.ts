@@ -12,6 +12,9 @@ import type {
   SystemAlarmSchedule,
 } from "../../../src/models/AlarmPlan";
 
+/** A "once" alarm fires within a day of its plan, and a day with a DST change has 25 hours. */
+const MAX_ONCE_DELAY_MS = 25 * 60 * 60 * 1000;
+
 /** An occurrence that may still be ringing. */
 interface Candidate {
   content: SystemAlarmContent;
@@ -57,7 +60,15 @@ function listCandidates(plan: AlarmPlan, now: ZonedInstant): Candidate[] {
   const candidates: Candidate[] = [];
   for (const alarm of plan.alarms.filter(({ role }) => role === "occurrence")) {
     const startMs = getLatestOccurrenceMs(alarm.schedule, now);
-    if (startMs !== null && startMs > endedThroughMs) {
+    const latestStartMs =
+      alarm.schedule.kind === "once"
+        ? plan.endedThroughMs + MAX_ONCE_DELAY_MS
+        : Infinity;
+    if (
+      startMs !== null &&
+      endedThroughMs < startMs &&
+      startMs <= latestStartMs
+    ) {
       candidates.push({ content: alarm, startMs });
     }
   }
