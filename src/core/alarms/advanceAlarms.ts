@@ -14,6 +14,7 @@ import {
   createAlarmOccurrence,
   getNextFiring,
   isOccurrenceSkipped,
+  isSameOccurrence,
   MISSED_TIMEOUT_MS,
 } from "./occurrences";
 
@@ -35,16 +36,35 @@ function getCursor(alarm: Alarm, activeState: ActiveState, nowMs: number) {
   return firedAt <= nowMs ? Math.max(lookBackMs, firedAt) : lookBackMs;
 }
 
+/**
+ * A zone change while the app was closed cannot be dated, so the current zone can
+ * yield an occurrence on a day before the expected one. Unless that one still rings,
+ * it is taken not to have fired: a miss would disable a one-time alarm.
+ */
+function isPlausibleFiring(
+  { nextFireAt }: Alarm,
+  epochMs: number,
+  nowMs: number,
+): boolean {
+  return (
+    nextFireAt === null ||
+    epochMs >= nextFireAt ||
+    isSameOccurrence(epochMs, nextFireAt) ||
+    nowMs - epochMs < MISSED_TIMEOUT_MS
+  );
+}
+
 function listDueInstants(alarm: Alarm, cursorMs: number, now: ZonedInstant) {
-  if (alarm.repeatDays === 0) {
-    const epochMs = getNextOccurrence(alarm, cursorMs, now.timeZone);
-    return epochMs <= now.epochMs ? [epochMs] : [];
-  }
+  const isOneTime = alarm.repeatDays === 0;
   const dueInstants: number[] = [];
-  const startMs = Math.max(cursorMs, now.epochMs - MAX_CATCH_UP_MS);
+  const startMs = isOneTime
+    ? cursorMs
+    : Math.max(cursorMs, now.epochMs - MAX_CATCH_UP_MS);
   let epochMs = getNextOccurrence(alarm, startMs, now.timeZone);
-  while (epochMs <= now.epochMs) {
-    dueInstants.push(epochMs);
+  while (epochMs <= now.epochMs && !(isOneTime && dueInstants.length > 0)) {
+    if (isPlausibleFiring(alarm, epochMs, now.epochMs)) {
+      dueInstants.push(epochMs);
+    }
     epochMs = getNextOccurrence(alarm, epochMs, now.timeZone);
   }
   return dueInstants;

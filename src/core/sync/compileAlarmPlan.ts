@@ -10,6 +10,7 @@ import type { Occurrence } from "../../models/Occurrence";
 import { findById, type StoredState } from "../../models/StoredState";
 import {
   createAlarmOccurrence,
+  getMissedDeadline,
   listFixedOccurrences,
   listScheduledAlarms,
   MISSED_TIMEOUT_MS,
@@ -95,6 +96,8 @@ function planBackup(
   ]
     .filter(({ requireDock }) => requireDock)
     .filter(({ firedAt }) => firedAt + BACKUP_DELAY_MS > now.epochMs)
+    // `firedAt` is later than the missed deadline only after the clock was set back.
+    .filter((item) => item.firedAt + BACKUP_DELAY_MS < getMissedDeadline(item))
     .sort((first, second) => first.firedAt - second.firedAt);
   if (!occurrence) {
     return [];

@@ -46,3 +46,18 @@ test("an occurrence whose skip was dropped by a clock set back has its sleep blo
 
   expect(phone.isAppShielded("Chatter")).toBe(true);
 });
+
+test("an alarm that is missed after the clock was set back leaves no backup alarm", async () => {
+  const phone = createTestPhone({
+    state: { alarms: [buildAlarm({ repeatDays: 0 })] },
+  });
+  await launchHeadless(phone);
+  await phone.advanceTo("06:01");
+  await phone.setClock("03:00");
+  await phone.openApp();
+  await phone.closeApp();
+
+  await phone.advanceTo("06:20");
+
+  expect(phone.alertingAlarm).toBeNull();
+});

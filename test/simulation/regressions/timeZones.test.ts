@@ -54,3 +54,22 @@ test("a flight west records no miss on the date of an early dismissal", async ()
 
   expect(phone.readStored("wakeEvents")).toMatchObject([{ method: "dock" }]);
 });
+
+test("a flight west with the app closed does not use up tomorrow's one-time alarm", async () => {
+  const alarm = buildAlarm({
+    hour: 7,
+    repeatDays: 0,
+    savedAt: toEpochMs("08:00"),
+  });
+  const phone = createTestPhone({ now: "08:00", state: { alarms: [alarm] } });
+  await launchHeadless(phone);
+  await phone.closeApp();
+  await phone.advanceTo("19:00");
+  await phone.setTimeZone("America/New_York");
+  await phone.openApp();
+  await phone.closeApp();
+
+  await phone.advanceTo("2027-01-12 07:00");
+
+  expect(phone.isAudible("systemAlarm")).toBe(true);
+});
