@@ -35,6 +35,25 @@ body > div[style*="safe-area-inset"] {
   outline: none;
 }
 
+/* react-native-web draws a Material switch. These rules give it the iOS shape. */
+div:has(> input[role="switch"]) {
+  width: 51px !important;
+  height: 31px !important;
+}
+div:has(> input[role="switch"]) > div:first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  left: 0;
+}
+div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+  left: 20px;
+}
+
 .app {
   position: fixed;
   inset: 0;
@@ -49,8 +68,6 @@ body > div[style*="safe-area-inset"] {
 .status-bar,
 .home-indicator {
   position: fixed;
-  color: #fff;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 .status-bar {
@@ -61,6 +78,8 @@ body > div[style*="safe-area-inset"] {
   height: var(--top-inset);
   padding: 0 28px 0 44px;
   font: 16px "Outfit-SemiBold";
+  color: #fff;
+  mix-blend-mode: difference;
 }
 
 /* Generated content, so that a text query never matches the status bar. */
@@ -82,5 +101,6 @@ body > div[style*="safe-area-inset"] {
   width: 134px;
   height: min(5px, var(--bottom-inset));
   border-radius: 3px;
-  background: currentColor;
+  /* White on a dark background, black on a light one. */
+  backdrop-filter: grayscale(1) contrast(100) invert(1);
 }
