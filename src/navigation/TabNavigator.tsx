@@ -22,6 +22,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Stats: "chart-bar",
 };
 
+/** Paper pads the labels, which already keeps them clear of the home indicator. */
+const BOTTOM_INSET_OVERLAP = 26;
+
 function TabBar({ navigation, state, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -39,7 +42,9 @@ function TabBar({ navigation, state, insets }: BottomTabBarProps) {
   return (
     <BottomNavigation.Bar
       navigationState={{ index: state.index, routes }}
-      safeAreaInsets={insets}
+      safeAreaInsets={{
+        bottom: Math.max(0, insets.bottom - BOTTOM_INSET_OVERLAP),
+      }}
       labelMaxFontSizeMultiplier={1.2}
       keyboardHidesNavigationBar={false}
       style={{ backgroundColor: colors.surface }}
