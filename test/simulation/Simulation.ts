@@ -6,7 +6,8 @@ import type { PhoneOptions } from "../support/createPhoneSeed";
 import { createTestPhone, type TestPhone } from "../support/createTestPhone";
 import { HeadlessApp } from "../support/launchHeadless";
 import { DAY_MS, HOUR_MS } from "../support/time";
-import type { BenignStep, Step, UserAction, Wait } from "./arbitraries/steps";
+import type { UserAction } from "./arbitraries/actions";
+import type { BenignStep, Step, Wait } from "./arbitraries/steps";
 import { type Observation, Observer } from "./Observer";
 import type { Statistics } from "./Statistics";
 
@@ -99,6 +100,13 @@ export class Simulation {
   async advanceBy(durationMs: number): Promise<void> {
     const { state } = this.phone;
     const endMs = state.epochMs + durationMs;
+    // A clock set forward and back again uses up a one-time activity, and iOS still lists it.
+    this.isSynced &&= !state.screenTime.activities.some(
+      ({ activity, nextBoundaryMs }) =>
+        activity.kind === "once" &&
+        nextBoundaryMs === null &&
+        activity.endMs + state.faults.callbackOffsetMs > state.epochMs,
+    );
     while (state.epochMs < endMs) {
       await this.phone.advanceTo(
         Math.min(

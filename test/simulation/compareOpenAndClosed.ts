@@ -10,7 +10,7 @@ import {
   type benignScenario,
   createPhoneOptions,
 } from "./arbitraries/scenarios";
-import { getShieldStatus } from "./invariants/blocks";
+import { getShieldStatus } from "./invariants/shields";
 import { performEvent } from "./performEvent";
 import { Simulation } from "./Simulation";
 import type { Statistics } from "./Statistics";

@@ -36,8 +36,8 @@ import {
 import { startTimer } from "../../src/core/commands/timerCommands";
 import { findById, type StoredState } from "../../src/models/StoredState";
 import { buildGroup } from "../support/builders";
+import type { UserAction } from "./arbitraries/actions";
 import { ALARM_IDS, GROUP_IDS } from "./arbitraries/records";
-import type { UserAction } from "./arbitraries/steps";
 
 const PASS_REASON = "Away from the dock";
 
@@ -48,19 +48,27 @@ function selectItem<Item>(
   return items[index % items.length];
 }
 
-/** Returns the ids that `action` applies to. One that no record has is refused. */
+/**
+ * Returns the ids that `action` applies to, with a preference for the next alarm and
+ * the newest session, which the locks protect. An id that no record has is refused.
+ */
 export function selectTargets(
   { name, index, tagUid }: UserAction,
   state: StoredState,
 ) {
   const alarmIds =
     name === "saveAlarm" ? ALARM_IDS : state.alarms.map(({ id }) => id);
-  const { sessions } = state.activeState;
+  // The stored order depends on when the app ran.
+  const sessions = [...state.activeState.sessions].sort(
+    (first, second) =>
+      first.startedAt - second.startedAt ||
+      `${first.groupId}`.localeCompare(`${second.groupId}`),
+  );
   const session =
     index % 2 === 0 ? sessions.at(-1) : selectItem(sessions, index);
   return {
     alarmId:
-      (name === "dismissEarly"
+      (name === "dismissEarly" || index % 3 === 0
         ? listScheduledAlarms(state.alarms)[0]?.id
         : selectItem(alarmIds, index)) ?? "",
     groupId: selectItem(GROUP_IDS, index) ?? "",

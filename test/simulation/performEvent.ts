@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 
 import { retryStorageAtom } from "../../src/atoms/storageAtoms";
-import type { PhoneEvent, Step, UserAction } from "./arbitraries/steps";
+import type { UserAction } from "./arbitraries/actions";
+import type { PhoneEvent, Step } from "./arbitraries/steps";
 import { createCommand } from "./createCommand";
 import type { Simulation } from "./Simulation";
 

@@ -4,10 +4,7 @@ import { DAY_MS, MINUTE_MS } from "../support/time";
 import type { ValueOf } from "./arbitraries/records";
 import { createPhoneOptions, type scenario } from "./arbitraries/scenarios";
 import { checkDockAlarmEndings } from "./invariants/alarmEndings";
-import {
-  checkBlockEndings,
-  checkShieldsFollowSessions,
-} from "./invariants/blocks";
+import { checkBlockEndings } from "./invariants/blocks";
 import {
   checkDockAlarmRingsAgain,
   checkOccurrenceIsAudible,
@@ -21,6 +18,7 @@ import {
   checkPassAllowance,
 } from "./invariants/limits";
 import { checkSavedRecords } from "./invariants/records";
+import { checkShieldsFollowSessions } from "./invariants/shields";
 import { clearFaults, performAction, performEvent } from "./performEvent";
 import { Simulation } from "./Simulation";
 import type { Statistics } from "./Statistics";

@@ -40,7 +40,7 @@ test(
   async () => {
     const statistics = new Statistics();
 
-    await assertInvariants(DEFAULT_SEED, 40, statistics);
+    await assertInvariants(DEFAULT_SEED, 50, statistics);
 
     expect(REQUIRED_STATES.filter((name) => !statistics.counts[name])).toEqual(
       [],

@@ -1,5 +1,6 @@
 import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
 
+import type { Alarm } from "../../models/Alarm";
 import type {
   AlarmPlan,
   RingingSummary,
@@ -17,7 +18,11 @@ import {
   selectPrimary,
 } from "../alarms/occurrences";
 import { getMinuteOfDay, splitMinuteOfDay } from "../time/getNextOccurrence";
-import { getLocalTime, type ZonedInstant } from "../time/localTime";
+import {
+  getLocalTime,
+  resolveLocalTime,
+  type ZonedInstant,
+} from "../time/localTime";
 import { getWeekday } from "../time/weekdays";
 import { createContentId } from "./createContentId";
 import { PLAIN_ID_PREFIX } from "./notificationIds";
@@ -31,6 +36,8 @@ const FOLLOW_UP_AFTER_STOP_MS = 15_000;
 const FOLLOW_UP_AFTER_INTERACTION_MS = 75_000;
 const BACKUP_DELAY_MINUTES = 20;
 const BACKUP_DELAY_MS = BACKUP_DELAY_MINUTES * millisecondsInMinute;
+/** A weekly backup repeats while the app stays closed, so it is checked this far ahead. */
+const BACKUP_WEEK_INDEXES = [0, 1, 2, 3, 4];
 
 function createSystemAlarm(
   role: SystemAlarm["role"],
@@ -59,6 +66,26 @@ function planOccurrences(state: StoredState, now: ZonedInstant): SystemAlarm[] {
   ];
 }
 
+/** Tests whether the wall time of `backup` stays behind `alarm`, across DST changes too. */
+function followsAlarmTime(alarm: Alarm, backup: ZonedInstant): boolean {
+  const { dayNumber, minuteOfDay } = getLocalTime(backup);
+  const alarmMinute = minuteOfDay - BACKUP_DELAY_MINUTES;
+  const resolveMinute = (weekIndex: number, minute: number) =>
+    resolveLocalTime(
+      { dayNumber: dayNumber + 7 * weekIndex, minuteOfDay: minute },
+      backup.timeZone,
+    );
+  return (
+    (alarmMinute + minutesInDay) % minutesInDay === getMinuteOfDay(alarm) &&
+    BACKUP_WEEK_INDEXES.every(
+      (weekIndex) =>
+        resolveMinute(weekIndex, minuteOfDay) -
+          resolveMinute(weekIndex, alarmMinute) ===
+        BACKUP_DELAY_MS,
+    )
+  );
+}
+
 function getBackupSchedule(
   state: StoredState,
   occurrence: Occurrence,
@@ -66,12 +93,7 @@ function getBackupSchedule(
 ): SystemAlarmSchedule {
   const alarm = findById(state.alarms, occurrence.sourceId);
   const { dayNumber, minuteOfDay } = getLocalTime(backup);
-  // After a DST or zone change, this wall time would not follow the next occurrence.
-  const followsAlarmTime =
-    alarm &&
-    minuteOfDay ===
-      (getMinuteOfDay(alarm) + BACKUP_DELAY_MINUTES) % minutesInDay;
-  if (!followsAlarmTime) {
+  if (!alarm || !followsAlarmTime(alarm, backup)) {
     return { kind: "fixed", atMs: backup.epochMs };
   }
   const time = splitMinuteOfDay(minuteOfDay);

@@ -40,7 +40,10 @@ const setup = fc.record({
   groups: fc.tuple(groupFields, groupFields, groupFields),
   /** Fills the schedule limit, which the activity limit is derived from. */
   extraSchedules: fc.oneof(
-    { weight: 14, arbitrary: fc.constant([]) },
+    {
+      weight: 14,
+      arbitrary: fc.constant<ValueOf<typeof scheduleFields>[]>([]),
+    },
     fc.uniqueArray(scheduleFields, {
       minLength: 16,
       maxLength: 16,

@@ -1,20 +1,17 @@
 import fc from "fast-check";
 
-import { SAMPLE_TAG_UIDS } from "../../../dev/phone/sampleTags";
 import {
   HISTORY_KEYS,
   LAUNCH_KEYS,
 } from "../../../src/core/storage/storageKeys";
-import { PAUSE_MINUTES } from "../../../src/models/Session";
-import { EDIT_LOCK_MINUTES } from "../../../src/models/Settings";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../support/time";
 import {
-  alarmFields,
-  groupFields,
-  oneIn,
-  timerOptions,
-  type ValueOf,
-} from "./records";
+  imminentAction,
+  ringingAction,
+  sessionAction,
+  userAction,
+} from "./actions";
+import { oneIn, type ValueOf } from "./records";
 
 export const TIME_ZONES = [
   "Europe/Berlin",
@@ -24,77 +21,6 @@ export const TIME_ZONES = [
   "America/Santiago",
   "Asia/Kathmandu",
 ];
-
-const { Hall, Desk, Unknown } = SAMPLE_TAG_UIDS;
-
-/** `index` selects the record that an action applies to. A null `tagUid` is no scan. */
-function defineAction<const Name extends string, Fields>(
-  weight: number,
-  names: Name[],
-  fields = {} as { [Key in keyof Fields]: fc.Arbitrary<Fields[Key]> },
-) {
-  const target = fc.record({
-    name: fc.constantFrom(...names),
-    index: fc.nat(11),
-    tagUid: fc.constantFrom(Hall, Hall, Desk, Unknown, null),
-  });
-  const arbitrary = fc
-    .tuple(target, fc.record<Fields>(fields))
-    .map((parts) => ({ ...parts[0], ...parts[1] }));
-  return { weight, arbitrary };
-}
-
-const userAction = fc.oneof(
-  defineAction(5, ["saveAlarm"], { alarm: alarmFields }),
-  defineAction(3, ["saveGroup"], { group: groupFields }),
-  defineAction(3, ["startTimer"], { timer: timerOptions }),
-  defineAction(3, ["pauseSession"], {
-    durationMin: fc.constantFrom(...PAUSE_MINUTES),
-  }),
-  defineAction(1, ["setPassAllowance"], { passCount: fc.nat(5) }),
-  defineAction(1, ["setEditLock"], {
-    editLock: fc.constantFrom(...EDIT_LOCK_MINUTES),
-  }),
-  defineAction(8, ["skipNextOccurrence", "dismissEarly", "stopSession"]),
-  defineAction(10, [
-    "toggleAlarm",
-    "undoSkip",
-    "blockGroup",
-    "blockWithDock",
-    "unblockAllWithDock",
-    "spendPassOnSession",
-    "startTestAlarm",
-  ]),
-  defineAction(5, [
-    "deleteAlarm",
-    "deleteGroup",
-    "resumeSession",
-    "cancelTestAlarm",
-    "pairDock",
-    "unpairDock",
-  ]),
-  defineAction(3, ["openApp", "retryStorage"]),
-);
-
-const ringingAction = fc.oneof(
-  defineAction(4, ["dismissWithDock"]),
-  defineAction(3, ["stopRinging", "spendPassOnRinging", "openApp"]),
-);
-
-const imminentAction = fc.oneof(
-  defineAction(3, ["dismissEarly"]),
-  defineAction(2, [
-    "skipNextOccurrence",
-    "toggleAlarm",
-    "deleteAlarm",
-    "stopSession",
-  ]),
-);
-
-const sessionAction = fc.oneof(
-  defineAction(3, ["stopSession", "openApp"]),
-  defineAction(1, ["unpairDock"]),
-);
 
 const systemStop = fc.record({
   name: fc.constant("pressSystemStop"),
@@ -228,7 +154,6 @@ export function createStep(disruptionWeight: number) {
   });
 }
 
-export type UserAction = ValueOf<typeof userAction | typeof ringingAction>;
 export type PhoneEvent = ValueOf<
   typeof systemStop | typeof benignEvent | typeof disruption
 >;

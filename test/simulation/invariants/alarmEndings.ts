@@ -59,8 +59,11 @@ export function checkDockAlarmEndings(simulation: Simulation): Check {
           key,
           isExtended ? now.epochMs + MISSED_AFTER_MS : earliestEndMs,
         );
-        // While keys are unreadable, the ending stays in memory until they are read.
-        if (isDismissed && observer.hasUnreadableKeys) {
+        // While keys are unreadable, an ending can be in memory only, where it is not observed.
+        if (
+          (isDismissed || simulation.hasUndatedClockChange) &&
+          observer.hasUnreadableKeys
+        ) {
           earliestEnds.set(key, -Infinity);
         }
         continue;

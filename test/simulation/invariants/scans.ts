@@ -1,5 +1,5 @@
 import type { StoredState } from "../../../src/models/StoredState";
-import type { UserAction } from "../arbitraries/steps";
+import type { UserAction } from "../arbitraries/actions";
 
 // The invariants use no predicate of src/core here, so that a fault in one is visible.
 

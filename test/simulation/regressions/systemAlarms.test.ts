@@ -84,3 +84,22 @@ test("a timer that is cancelled while an alarm rings loses its system alarm", as
 
   expect(phone.alertingAlarm).toBeNull();
 });
+
+test("a weekly backup does not ring ahead of an alarm that a later DST gap moves", async () => {
+  const alarm = buildAlarm({
+    hour: 2,
+    minute: 50,
+    repeatDays: SUNDAY_MASK,
+    nextFireAt: null,
+  });
+  const phone = createTestPhone({
+    now: "2027-03-20 12:00",
+    state: { alarms: [alarm] },
+  });
+  await launchHeadless(phone);
+  await phone.closeApp();
+
+  await phone.advanceTo("2027-03-28 03:10");
+
+  expect(phone.alertingAlarm).toBeNull();
+});
