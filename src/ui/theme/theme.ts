@@ -3,13 +3,7 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from "@react-navigation/native";
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from "react-native-paper";
+import { configureFonts, type MD3Theme, useTheme } from "react-native-paper";
 
 import { type ColorName, darkColors, lightColors } from "./colors";
 import { fontFamilies } from "./typography";
@@ -28,20 +22,37 @@ const fonts = {
   labelMedium: { ...regularFonts.labelMedium, fontFamily: fontFamilies.medium },
 };
 
-function createTheme(baseTheme: MD3Theme, colors: Record<ColorName, string>) {
+/** Defines every role, because importing Paper's base themes bundles all of Paper. */
+function createTheme(dark: boolean, colors: Record<ColorName, string>) {
   return {
-    ...baseTheme,
+    dark,
+    version: 3,
+    isV3: true,
+    roundness: 4,
+    animation: { scale: 1 },
     fonts,
     colors: {
-      ...baseTheme.colors,
       ...colors,
       onBackground: colors.onSurface,
       onPrimaryContainer: colors.primary,
+      onError: colors.surface,
       onErrorContainer: colors.error,
       secondary: colors.primary,
+      onSecondary: colors.onPrimary,
       secondaryContainer: colors.primaryContainer,
       onSecondaryContainer: colors.primary,
+      tertiary: colors.wake,
+      onTertiary: colors.surface,
+      tertiaryContainer: colors.wakeContainer,
+      onTertiaryContainer: colors.wake,
+      surfaceDisabled: colors.surfaceVariant,
+      onSurfaceDisabled: colors.onSurfaceVariant,
+      inverseSurface: colors.onSurface,
+      inverseOnSurface: colors.surface,
+      inversePrimary: colors.primaryContainer,
       outline: colors.onSurfaceVariant,
+      shadow: darkColors.background,
+      scrim: darkColors.background,
       // Surfaces are flat: elevation does not tint them.
       elevation: {
         level0: "transparent",
@@ -52,11 +63,11 @@ function createTheme(baseTheme: MD3Theme, colors: Record<ColorName, string>) {
         level5: colors.surface,
       },
     },
-  };
+  } satisfies MD3Theme;
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors);
+export const lightTheme = createTheme(false, lightColors);
+export const darkTheme = createTheme(true, darkColors);
 
 type AppTheme = typeof lightTheme;
 
