@@ -1,8 +1,8 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { type PropsWithChildren, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 
+import { DialogHost } from "../ui/DialogHost";
 import { createNavigationTheme, useAppTheme } from "../ui/theme/theme";
 
 interface NavigationLayerProps extends PropsWithChildren {
@@ -21,7 +21,7 @@ export function NavigationLayer({ isCovered, children }: NavigationLayerProps) {
       style={[StyleSheet.absoluteFill, isCovered && styles.covered]}
     >
       <NavigationContainer theme={navigationTheme}>
-        <Portal.Host>{children}</Portal.Host>
+        <DialogHost>{children}</DialogHost>
       </NavigationContainer>
     </View>
   );

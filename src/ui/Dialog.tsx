@@ -1,15 +1,13 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { Modal } from "react-native-paper";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
+import { DialogPortal } from "./DialogHost";
 import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Column } from "./layout";
@@ -17,6 +15,8 @@ import type { Tone } from "./theme/colors";
 import { radius, spacing } from "./theme/spacing";
 import { useAppTheme } from "./theme/theme";
 import { useAnnouncement } from "./useAnnouncement";
+
+const FADE_IN = FadeIn.duration(150);
 
 export interface DialogProps {
   visible: boolean;
@@ -46,16 +46,18 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  useAnnouncement(visible ? title : undefined);
+  // A portal would also show the dialog of a screen that another one covers.
+  const isShown = useIsFocused() && visible;
+  useAnnouncement(isShown ? title : undefined);
 
   // Unmounting skips the fade-out, during which the caller's text is already gone.
-  if (!visible) {
+  if (!isShown) {
     return null;
   }
   return (
-    <Portal>
+    <DialogPortal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
+        <Animated.View entering={FADE_IN} style={styles.fill}>
           <Modal
             visible
             dismissable={dismissable}
@@ -97,9 +99,9 @@ export function Dialog({
               </Column>
             </ScrollView>
           </Modal>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
-    </Portal>
+    </DialogPortal>
   );
 }
 

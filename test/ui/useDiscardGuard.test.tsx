@@ -1,10 +1,10 @@
-import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { Button } from "../../src/ui/Button";
 import { StackScreen } from "../../src/ui/StackScreen";
 import { useDiscardGuard } from "../../src/ui/useDiscardGuard";
+import { getButton, pressButton } from "../support/controls";
 import { renderWithTheme } from "./renderWithTheme";
 
 const Stack = createNativeStackNavigator();
@@ -27,18 +27,12 @@ function EditorScreen({ navigation }) {
   );
 }
 
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole("button", { name }));
-}
-
 beforeEach(async () => {
   await renderWithTheme(
-    <NavigationContainer>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="List" component={ListScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>,
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="List" component={ListScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} />
+    </Stack.Navigator>,
   );
   await pressButton("Edit");
 });
@@ -60,5 +54,5 @@ test("Discard leaves an edited form", async () => {
 test("saving leaves without a question", async () => {
   await pressButton("Save");
 
-  expect(screen.getByRole("button", { name: "Edit" })).toBeOnTheScreen();
+  expect(getButton("Edit")).toBeOnTheScreen();
 });
