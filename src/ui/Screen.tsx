@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "./theme/spacing";
 import { useAppTheme } from "./theme/theme";
+import { useBottomPadding } from "./useBottomPadding";
 
 export interface ScreenContentProps {
   children: ReactNode;
@@ -16,15 +17,13 @@ export interface ScreenContentProps {
   footer?: ReactNode;
   /** Centers the content vertically while it fits. */
   centered?: boolean;
-  /** False for content that is a list of its own. The side margins remain. */
+  /** False for content that ends in a ScreenList. */
   scrollable?: boolean;
 }
 
 interface ScreenProps extends ScreenContentProps {
   header?: ReactNode;
   background?: ReactNode;
-  /** The tab bar already covers the bottom safe area. */
-  hasTabBar?: boolean;
 }
 
 /** Safe areas, margins, scrolling and keyboard avoidance for every screen. */
@@ -35,43 +34,39 @@ export function Screen({
   scrollable = true,
   header,
   background,
-  hasTabBar,
 }: ScreenProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const hasFooter = Boolean(footer);
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentStyle = [styles.content, centered && styles.centered];
-  const bottomStyle = { paddingBottom: bottomInset + spacing.md };
-
-  // A scroll view adjusts its own insets to the keyboard. Only a footer or a
-  // fixed body needs the frame to shrink, and doing both would double the gap.
-  const shrinksForKeyboard = hasFooter || !scrollable;
+  const bottomStyle = { paddingBottom: useBottomPadding() };
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {background}
+      {/* Without a footer, the scroll view adjusts its own insets to the keyboard. */}
       <KeyboardAvoidingView
         behavior="padding"
-        enabled={shrinksForKeyboard}
-        keyboardVerticalOffset={-bottomInset}
+        enabled={hasFooter}
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.fill, { paddingTop: insets.top }]}
       >
         {header}
         {scrollable ? (
           <ScrollView
             alwaysBounceVertical={false}
-            automaticallyAdjustKeyboardInsets={!shrinksForKeyboard}
+            automaticallyAdjustKeyboardInsets={!hasFooter}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[contentStyle, !hasFooter && bottomStyle]}
+            contentContainerStyle={[
+              contentStyle,
+              hasFooter ? styles.aboveFooter : bottomStyle,
+            ]}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, contentStyle, !hasFooter && bottomStyle]}>
-            {children}
-          </View>
+          <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {hasFooter && (
           <View style={[styles.footer, bottomStyle]}>{footer}</View>
@@ -87,8 +82,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.base,
-    paddingBottom: spacing.xs,
   },
+  aboveFooter: { paddingBottom: spacing.xs },
   centered: { justifyContent: "center" },
   footer: {
     gap: spacing.sm,

@@ -10,8 +10,6 @@ import { spacing } from "./theme/spacing";
 
 interface TabScreenProps extends ScreenContentProps {
   title: string;
-  /** A line below the title, which scrolls with the content. */
-  subtitle?: string;
   /** Icon buttons, placed before the settings button. */
   actions?: ReactNode;
   onOpenSettings: () => void;
@@ -19,10 +17,8 @@ interface TabScreenProps extends ScreenContentProps {
 
 export function TabScreen({
   title,
-  subtitle,
   actions,
   onOpenSettings,
-  children,
   ...screenProps
 }: TabScreenProps) {
   const { t } = useTranslation();
@@ -39,16 +35,7 @@ export function TabScreen({
       />
     </Row>
   );
-  return (
-    <Screen hasTabBar header={header} {...screenProps}>
-      {subtitle ? (
-        <AppText color="onSurfaceVariant" style={styles.subtitle}>
-          {subtitle}
-        </AppText>
-      ) : null}
-      {children}
-    </Screen>
-  );
+  return <Screen header={header} {...screenProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -58,5 +45,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   title: { flex: 1 },
-  subtitle: { flexShrink: 0, paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { atom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
 
 import { alarmsAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
 import { getMinuteOfDay } from "../../../core/time/getNextOccurrence";
@@ -9,9 +8,9 @@ import { MAX_ALARM_COUNT } from "../../../models/Alarm";
 import { Card } from "../../../ui/Card";
 import { EmptyState } from "../../../ui/EmptyState";
 import { IconButton } from "../../../ui/IconButton";
+import { ScreenList } from "../../../ui/ScreenList";
 import { SunriseIllustration } from "../../../ui/SunriseIllustration";
 import { TabScreen } from "../../../ui/TabScreen";
-import { spacing } from "../../../ui/theme/spacing";
 import { AlarmCard } from "../components/AlarmCard";
 import { AlarmListHeader } from "../components/AlarmListHeader";
 import { useAlarmActions } from "../hooks/useAlarmActions";
@@ -58,7 +57,8 @@ export function AlarmsScreen() {
         )
       }
     >
-      <FlatList
+      <ScreenList
+        gap="md"
         data={alarms}
         renderItem={({ item: alarm }) => (
           <AlarmCard
@@ -71,17 +71,8 @@ export function AlarmsScreen() {
         )}
         ListHeaderComponent={AlarmListHeader}
         ListEmptyComponent={isReadable ? emptyState : undefined}
-        showsVerticalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.content}
       />
       {actionDialogs}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Moves the screen's bottom padding inside, so that cards scroll up to the tab bar.
-  list: { marginBottom: -spacing.md },
-  content: { gap: spacing.md, paddingBottom: spacing.md },
-});

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type ListRenderItemInfo, StyleSheet } from "react-native";
 
 import type { ScreenProps } from "../../../hooks/routes";
 import { AppText } from "../../../ui/AppText";
+import { ScreenList } from "../../../ui/ScreenList";
 import { StackScreen } from "../../../ui/StackScreen";
 import { spacing } from "../../../ui/theme/spacing";
 import { DisclosureCard } from "../components/DisclosureCard";
@@ -27,15 +27,14 @@ function renderLicense({
 
 export function LicensesScreen({ navigation }: ScreenProps<"Licenses">) {
   const { t } = useTranslation();
-  // Moves the screen's bottom padding inside, so that cards scroll to the edge.
-  const bottomPadding = useSafeAreaInsets().bottom + spacing.md;
   return (
     <StackScreen
       title={t("settings.licenses.title")}
       scrollable={false}
       onBack={navigation.goBack}
     >
-      <FlatList
+      <ScreenList
+        gap="sm"
         data={components}
         keyExtractor={({ name, version }) => `${name}@${version}`}
         renderItem={renderLicense}
@@ -44,14 +43,11 @@ export function LicensesScreen({ navigation }: ScreenProps<"Licenses">) {
             {t("settings.licenses.summary")}
           </AppText>
         }
-        style={{ marginBottom: -bottomPadding }}
-        contentContainerStyle={[styles.list, { paddingBottom: bottomPadding }]}
       />
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
   summary: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

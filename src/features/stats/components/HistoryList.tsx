@@ -1,8 +1,9 @@
 import { type Atom, useAtomValue } from "jotai";
 import type { ComponentType, ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Divider } from "../../../ui/Divider";
+import { ScreenList } from "../../../ui/ScreenList";
 import { radius, spacing } from "../../../ui/theme/spacing";
 import { useAppTheme } from "../../../ui/theme/theme";
 
@@ -10,10 +11,6 @@ interface HistoryListProps<Item> {
   recordsAtom: Atom<Item[]>;
   RecordRow: ComponentType<{ record: Item }>;
   emptyState: ReactNode;
-}
-
-function RowSeparator() {
-  return <Divider inset={spacing.base} />;
 }
 
 export function HistoryList<Item extends { id: string }>({
@@ -27,16 +24,31 @@ export function HistoryList<Item extends { id: string }>({
   return records.length === 0 ? (
     emptyState
   ) : (
-    <FlatList
+    <ScreenList
       data={records}
-      renderItem={({ item }) => <RecordRow record={item} />}
-      ItemSeparatorComponent={RowSeparator}
-      style={styles.card}
-      contentContainerStyle={[styles.card, { backgroundColor: colors.surface }]}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            { backgroundColor: colors.surface },
+            index === 0 && styles.firstRow,
+            index === records.length - 1 && styles.lastRow,
+          ]}
+        >
+          {index > 0 && <Divider inset={spacing.base} />}
+          <RecordRow record={item} />
+        </View>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card },
+  firstRow: {
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 });
