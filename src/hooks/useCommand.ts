@@ -64,7 +64,7 @@ export function useCommand() {
     });
   }
 
-  /** Scans until the command accepts the tag. Resolves to null if the user gives up. */
+  /** Scans until the command accepts the tag. Resolves to null if the user cancels. */
   async function runWithScan(command: Command): Promise<Attempt | null> {
     const { tagUid: scannedTagUid, cause } = await scanTag();
     if (scannedTagUid !== null) {

@@ -38,9 +38,12 @@ export function useDockPairing({ onPaired }: DockPairingOptions = {}) {
   const { runTask } = useExclusiveTask();
   const [pendingPairing, setPendingPairing] = useState<PendingPairing>();
 
-  /** Scans until a tag can be paired. Resolves to null if the user gives up. */
+  /** Scans until a tag can be paired. Resolves to null if the user cancels. */
   async function scanNewTag(): Promise<string | null> {
-    const { tagUid, cause } = await scanTag();
+    const { tagUid, isCancelled, cause } = await scanTag();
+    if (isCancelled) {
+      return null;
+    }
     const refusal = tagUid && validateNewTag(store.get(docksAtom), tagUid);
     if (tagUid && !refusal) {
       haptics.trigger("success");

@@ -4,10 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ScanError } from "../core/platform/DockReader";
 import { useDependencies } from "./useDependencies";
 
-export type ScanResult =
-  | { tagUid: string; cause?: undefined }
-  /** `cause` is a second line for the user if the reader itself is at fault. */
-  | { tagUid: null; cause?: string };
+interface ScanResult {
+  /** Null if no tag was read. */
+  tagUid: string | null;
+  isCancelled?: boolean;
+  /** A second line for the user if the reader itself is at fault. */
+  cause?: string;
+}
 
 export function useDockScan() {
   const { t } = useTranslation();
@@ -22,7 +25,7 @@ export function useDockScan() {
       const failure = error instanceof ScanError ? error.failure : undefined;
       return failure === "busy" || failure === "unsupported"
         ? { tagUid: null, cause: t(`commands.scanFailure.${failure}`) }
-        : { tagUid: null };
+        : { tagUid: null, isCancelled: failure === "cancelled" };
     } finally {
       setIsScanning(false);
     }

@@ -7,12 +7,12 @@ import {
   deskDock,
   hallDock,
 } from "../../support/builders";
+import { pressButton } from "../../support/controls";
 import {
   renderDocks,
   saveDockName,
   scanNewTag,
 } from "../../support/docksScreen";
-import { pressButton } from "../../support/pressButton";
 
 test.each([
   ["that is already paired", hallDock.tagUid, /already paired as “Hall”/],
@@ -35,20 +35,30 @@ test.each([
 
 test("a failed scan can be repeated", async () => {
   const phone = await renderDocks();
-  await pressButton(phone, "Pair new dock");
+  await pressButton("Pair new dock");
   await phone.failScan("timeout");
   expect(screen.getByText("No tag was read")).toBeOnTheScreen();
 
-  await pressButton(phone, "Scan again");
+  await pressButton("Scan again");
   await phone.presentTag(deskDock.tagUid);
 
   expect(screen.getByLabelText("Dock name")).toBeOnTheScreen();
 });
 
+test("cancelling the scan ends the pairing without an error", async () => {
+  const phone = await renderDocks();
+  await pressButton("Pair new dock");
+
+  await phone.failScan("cancelled");
+
+  expect(screen.getByRole("button", { name: "Pair new dock" })).toBeEnabled();
+  expect(screen.queryByText("No tag was read")).toBeNull();
+});
+
 test("a busy reader is named as the cause", async () => {
   const phone = await renderDocks();
 
-  await pressButton(phone, "Pair new dock");
+  await pressButton("Pair new dock");
   await phone.failScan("busy");
 
   expect(screen.getByText(/^The tag reader is busy/)).toBeOnTheScreen();
@@ -58,7 +68,7 @@ test("giving up after a refused tag starts no further scan", async () => {
   const phone = await renderDocks();
   await scanNewTag(phone, hallDock.tagUid);
 
-  await pressButton(phone, "Cancel");
+  await pressButton("Cancel");
 
   expect(phone.countCalls("dockReader.scan")).toBe(1);
 });
@@ -67,9 +77,9 @@ test("a blank name is refused and keeps the scanned tag", async () => {
   const phone = await renderDocks({ state: { docks: [] } });
   await scanNewTag(phone, deskDock.tagUid);
 
-  await saveDockName(phone, "  ");
+  await saveDockName("  ");
   expect(screen.getByText("Enter a name.")).toBeOnTheScreen();
-  await saveDockName(phone, "Desk");
+  await saveDockName("Desk");
 
   expect(phone.readStored("docks")).toMatchObject([
     { tagUid: deskDock.tagUid },
@@ -81,10 +91,10 @@ test("a failed write keeps the scanned tag and the name", async () => {
   await scanNewTag(phone, deskDock.tagUid);
   phone.faults.unwritableKeys = ["docks"];
 
-  await saveDockName(phone, "Desk");
+  await saveDockName("Desk");
   expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
   phone.faults.unwritableKeys = [];
-  await pressButton(phone, "Save");
+  await pressButton("Save");
 
   expect(phone.readStored("docks")).toMatchObject([{ name: "Desk" }]);
 });
@@ -93,7 +103,7 @@ test("cancelling the name prompt pairs nothing", async () => {
   const phone = await renderDocks();
   await scanNewTag(phone, deskDock.tagUid);
 
-  await pressButton(phone, "Cancel");
+  await pressButton("Cancel");
 
   expect(screen.queryByLabelText("Dock name")).toBeNull();
   expect(phone.readStored("docks")).toEqual([hallDock]);
@@ -104,7 +114,7 @@ test("one tag pairs on two phones that share no data", async () => {
   for (const name of ["Hall", "Landing"]) {
     const phone = await renderDocks({ state: { docks: [] } });
     await scanNewTag(phone, hallDock.tagUid);
-    await saveDockName(phone, name);
+    await saveDockName(name);
     await phone.closeApp();
     phones.push(phone);
   }
@@ -123,8 +133,8 @@ describe("during a block that needs a dock", () => {
         activeState: { sessions: [buildActiveSession()] },
       },
     });
-    await pressButton(phone, "Pair new dock");
-    await pressButton(phone, "Scan dock");
+    await pressButton("Pair new dock");
+    await pressButton("Scan dock");
     await phone.presentTag(tagUid);
     return phone;
   }
@@ -132,9 +142,9 @@ describe("during a block that needs a dock", () => {
   test("a scan of a paired dock authorizes the pairing", async () => {
     const phone = await scanForAuthorization(hallDock.tagUid);
 
-    await pressButton(phone, "Scan new tag");
+    await pressButton("Scan new tag");
     await phone.presentTag(deskDock.tagUid);
-    await saveDockName(phone, "Desk");
+    await saveDockName("Desk");
 
     expect(phone.readStored("docks")).toHaveLength(2);
   });
@@ -142,7 +152,7 @@ describe("during a block that needs a dock", () => {
   test("the second scan starts only after its dialog is confirmed", async () => {
     const phone = await scanForAuthorization(hallDock.tagUid);
 
-    await pressButton(phone, "Cancel");
+    await pressButton("Cancel");
 
     expect(phone.countCalls("dockReader.scan")).toBe(1);
   });
@@ -150,7 +160,7 @@ describe("during a block that needs a dock", () => {
   test("the new tag cannot authorize itself", async () => {
     const phone = await scanForAuthorization(deskDock.tagUid);
 
-    await pressButton(phone, "Cancel");
+    await pressButton("Cancel");
 
     expect(screen.queryByLabelText("Dock name")).toBeNull();
     expect(phone.readStored("docks")).toEqual([hallDock]);
