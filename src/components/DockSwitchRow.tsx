@@ -14,7 +14,7 @@ export function DockSwitchRow(rowProps: ComponentProps<typeof SwitchRow>) {
   const unpairedProps = {
     value: false,
     disabled: true,
-    hint: t("blocks.pairingHint"),
+    hint: t("common.pairingHint"),
   };
   return (
     <SwitchRow

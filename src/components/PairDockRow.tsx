@@ -9,7 +9,7 @@ export function PairDockRow() {
   return (
     <ActionRow
       icon="plus"
-      title={t("blocks.pairDock")}
+      title={t("common.pairDock")}
       onPress={() => navigation.navigate("Docks", { startsPairing: true })}
     />
   );

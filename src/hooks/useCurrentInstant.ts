@@ -4,13 +4,10 @@ import { useStore } from "jotai";
 import { useCallback, useState } from "react";
 
 import { storedStateAtom } from "../atoms/stateAtoms";
-import type { Clock, Unsubscribe } from "../core/platform/Clock";
+import type { Unsubscribe } from "../core/platform/Clock";
 import type { ZonedInstant } from "../core/time/localTime";
+import { readCurrentInstant } from "../core/time/readCurrentInstant";
 import { useDependencies } from "./useDependencies";
-
-function readInstant(clock: Clock): ZonedInstant {
-  return { epochMs: clock.getEpochMs(), timeZone: clock.getTimeZone() };
-}
 
 /**
  * Returns the current instant, refreshed at each multiple of `intervalMs` while
@@ -19,14 +16,14 @@ function readInstant(clock: Clock): ZonedInstant {
 export function useCurrentInstant(intervalMs: number): ZonedInstant {
   const { appLifecycle, clock } = useDependencies();
   const store = useStore();
-  const [instant, setInstant] = useState(() => readInstant(clock));
+  const [instant, setInstant] = useState(() => readCurrentInstant(clock));
 
   useFocusEffect(
     useCallback(() => {
       let cancelTimeout: Unsubscribe | undefined;
 
       function refreshInstant() {
-        const now = readInstant(clock);
+        const now = readCurrentInstant(clock);
         setInstant((previous) => (isEqual(previous, now) ? previous : now));
         cancelTimeout?.();
         cancelTimeout = clock.startTimeout(

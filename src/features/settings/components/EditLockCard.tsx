@@ -44,7 +44,7 @@ export function EditLockCard() {
       />
       {!hasDock && (
         <AppText centered variant="secondary">
-          {t("settings.editLock.pairingHint")}
+          {t("common.pairingHint")}
         </AppText>
       )}
       {commandDialog}
