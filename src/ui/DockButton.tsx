@@ -30,7 +30,7 @@ export function DockButton({
       aria-busy={illustrationProps.pulsing}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <DockIllustration {...illustrationProps} />

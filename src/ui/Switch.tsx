@@ -46,7 +46,7 @@ export function Switch({
       aria-label={accessibilityLabel}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onValueChange(!value)}
+      onPress={() => void onValueChange(!value)}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <SwitchIndicator value={value} disabled={disabled} />

@@ -36,7 +36,7 @@ export function Touchable({
       borderless
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       rippleColor={colors.pressedOverlay}
       underlayColor={colors.pressedOverlay}
       style={[
