@@ -7,7 +7,7 @@ import {
   buildGroup,
   buildSchedule,
 } from "../../../test/support/builders";
-import { toEpochMs } from "../../../test/support/time";
+import { SECOND_MS, toEpochMs } from "../../../test/support/time";
 import type { Scene } from "../Scene";
 
 const state = {
@@ -77,7 +77,11 @@ export const scenes: Scene[] = [
       state: { ...state, activeState: { screenTimeWasGranted: true } },
       now: "08:10",
     },
-    prepare: pressButtons(),
+    async prepare(phone) {
+      // The app reads the Screen Time status a few seconds after launch.
+      await phone.advanceBy(5 * SECOND_MS);
+      await pressButtons()(phone);
+    },
   },
   {
     name: "refused",
@@ -108,6 +112,20 @@ export const scenes: Scene[] = [
     name: "schedule",
     options: idle,
     prepare: pressButtons(/^Social/, /^9:00 AM/),
+  },
+  {
+    name: "schedule-errors",
+    options: idle,
+    async prepare(phone) {
+      await pressButtons(/^Games/, "Add schedule")(phone);
+      await phone.pickTime(16, 55);
+      await phone.pressButtons("Done");
+    },
+  },
+  {
+    name: "discard",
+    options: idle,
+    prepare: pressButtons(/^Games/, "Add schedule", "Done", "Cancel"),
   },
   {
     name: "confirm-save",

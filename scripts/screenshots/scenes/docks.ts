@@ -33,7 +33,13 @@ export const scenes: Scene[] = [
   { name: "empty", options: { state: { docks: [] } }, prepare: openDocks },
   {
     name: "list",
-    options: { state: { docks: [hallDock, deskDock] } },
+    options: {
+      state: {
+        docks: [hallDock, { ...deskDock, groupId: "games" }],
+        alarms: [buildAlarm({ acceptedDockIds: [hallDock.id] })],
+        blockGroups: [buildGroup(), buildGroup({ id: "games", name: "Games" })],
+      },
+    },
     prepare: openDocks,
   },
   {

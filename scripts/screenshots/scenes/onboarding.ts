@@ -22,11 +22,7 @@ const NEXT_BUTTON_NAMES = [
 ];
 
 function pressButtons(buttonNames: string[]) {
-  return async ({ screen }: PreviewPhone) => {
-    for (const name of buttonNames) {
-      await screen.getByRole("button", { name, exact: true }).click();
-    }
-  };
+  return (phone: PreviewPhone) => phone.pressButtons(...buttonNames);
 }
 
 const state = { settings: { onboardingCompleted: false } };

@@ -33,23 +33,25 @@ export const scenes: Scene[] = [
     prepare: openSettings(),
   },
   {
-    name: "hub-locked",
+    name: "allowance",
+    options: { state },
+    prepare: openSettings(/^Emergency passes/),
+  },
+  {
+    name: "allowance-locked",
     options: { state: lockedState },
-    async prepare(phone) {
-      await openSettings()(phone);
-      await phone.screen
-        .getByRole("button", { name: "About" })
-        .scrollIntoViewIfNeeded();
-    },
+    prepare: openSettings(/^Emergency passes/),
   },
   {
     name: "lower-allowance",
     options: { state: lockedState },
     async prepare(phone) {
-      await openSettings()(phone);
-      await phone.screen.getByRole("radio", { name: "1", exact: true }).click();
+      await openSettings(/^Emergency passes/)(phone);
+      await phone.screen.getByRole("radio", { name: "1 a month" }).click();
     },
   },
+  { name: "edit-lock", prepare: openSettings(/^Lock before ringing/) },
+  { name: "appearance", prepare: openSettings(/^Appearance/) },
   {
     name: "default-group",
     options: { state },
@@ -61,6 +63,10 @@ export const scenes: Scene[] = [
     prepare: openSettings("Permissions"),
   },
   { name: "help", prepare: openSettings("Help", "What if I lose my dock?") },
+  {
+    name: "help-limits",
+    prepare: openSettings("Help", "What can’t Daydock prevent?"),
+  },
   { name: "about", prepare: openSettings("About") },
   { name: "privacy", prepare: openSettings("About", "Privacy") },
   {

@@ -96,6 +96,11 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "blocks-only",
+    options: { ...options, state: { sessions } },
+    prepare: openStats,
+  },
+  {
     name: "no-mornings",
     options: { ...options, state: { sessions } },
     prepare: openHistory,

@@ -31,6 +31,7 @@ export function GroupCardHeader({
   statusKind,
 }: GroupCardHeaderProps) {
   const { t } = useTranslation();
+  const selection = formatSelection(group.selection);
   const restrictionNames = formatList(
     RESTRICTION_NAMES.filter((name) => group[name]).map((name) =>
       t(`blocks.card.restrictionNames.${name}`),
@@ -55,13 +56,10 @@ export function GroupCardHeader({
           )}
         </AppText>
         <AppText variant="secondary">
-          {formatSelection(group.selection)}
+          {restrictionNames
+            ? t("blocks.card.restrictions", { selection, restrictionNames })
+            : selection}
         </AppText>
-        {restrictionNames ? (
-          <AppText variant="secondary">
-            {t("blocks.card.restrictions", { restrictionNames })}
-          </AppText>
-        ) : null}
       </Column>
       {hasStatusLabel ? (
         <AppText

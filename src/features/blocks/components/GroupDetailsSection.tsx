@@ -6,7 +6,6 @@ import { docksAtom } from "../../../atoms/stateAtoms";
 import { DockSwitchRow } from "../../../components/DockSwitchRow";
 import { PairDockRow } from "../../../components/PairDockRow";
 import { formatFieldError } from "../../../core/i18n/formatRefusal";
-import { ListRow } from "../../../ui/ListRow";
 import { ListSection } from "../../../ui/ListSection";
 import { TextInputRow } from "../../../ui/TextInputRow";
 import type { GroupFormValues } from "../groupForm";
@@ -27,14 +26,6 @@ export function GroupDetailsSection({ disabled }: { disabled: boolean }) {
 
   return (
     <ListSection>
-      {disabled ? (
-        <ListRow
-          disabled
-          icon="label-outline"
-          title={t("blocks.editor.name")}
-          value={nameField.value}
-        />
-      ) : (
         <TextInputRow
           ref={nameField.ref}
           icon="label-outline"
@@ -42,9 +33,9 @@ export function GroupDetailsSection({ disabled }: { disabled: boolean }) {
           placeholder={t("blocks.editor.namePlaceholder")}
           value={nameField.value}
           error={formatFieldError(nameState.error)}
+          disabled={disabled}
           onChangeText={nameField.onChange}
         />
-      )}
       <SelectionRow disabled={disabled} />
       <DockSwitchRow
         title={t("blocks.editor.requireDock")}

@@ -46,7 +46,7 @@ export function ScheduleEditorScreen({
     }
   }
 
-  function keepSchedule(values: Schedule) {
+  function applySchedule(values: Schedule) {
     upsertSchedule(values);
     leaveScreen();
   }
@@ -61,7 +61,7 @@ export function ScheduleEditorScreen({
       title={t(`blocks.scheduleEditor.${isNew ? "newTitle" : "title"}`)}
       backVariant="cancel"
       onBack={() => navigation.goBack()}
-      action={{ label: t("common.done"), onPress: handleSubmit(keepSchedule) }}
+      action={{ label: t("common.done"), onPress: handleSubmit(applySchedule) }}
     >
       <Column gap="sm">
         <SectionHeader title={t("blocks.scheduleEditor.days")} />

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { permissionsAtom } from "../../../atoms/deviceAtoms";
 import { docksAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
@@ -10,13 +11,15 @@ import { validateDockCount } from "../../../core/docks/docks";
 import { formatRefusal } from "../../../core/i18n/formatRefusal";
 import type { ScreenProps } from "../../../hooks/routes";
 import { useDockPairing } from "../../../hooks/useDockPairing";
+import { AppText } from "../../../ui/AppText";
 import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
 import { DockIllustration } from "../../../ui/DockIllustration";
 import { EmptyState } from "../../../ui/EmptyState";
 import { Column } from "../../../ui/layout";
 import { StackScreen } from "../../../ui/StackScreen";
-import { DockList } from "../components/DockList";
+import { CARD_PADDING } from "../../../ui/theme/spacing";
+import { DockCard } from "../components/DockCard";
 
 export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
   const { t } = useTranslation();
@@ -50,7 +53,7 @@ export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
         loading={isScanning}
         onPress={startPairing}
       />
-      <LostDockLink />
+      {docks.length > 0 && <LostDockLink />}
     </>
   );
 
@@ -67,7 +70,14 @@ export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
           message={t("docks.unsupported")}
         />
       )}
-      {docks.length > 0 && <DockList docks={docks} />}
+      {docks.map((dock) => (
+        <DockCard key={dock.id} dock={dock} />
+      ))}
+      {docks.length > 0 && (
+        <AppText variant="secondary" style={styles.note}>
+          {t("docks.listFooter")}
+        </AppText>
+      )}
       {docks.length === 0 && areDocksReadable && (
         <Column grow justify="center">
           <EmptyState
@@ -87,3 +97,7 @@ export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: CARD_PADDING },
+});

@@ -14,17 +14,14 @@ export function DefaultGroupRow() {
   const { runCommand, commandDialog } = useCommand();
   const { defaultGroupId } = useAtomValue(settingsAtom);
   const hasGroup = useAtomValue(blockGroupsAtom).length > 0;
-  const labels = {
-    title: t("settings.defaultGroup.title"),
-    hint: t("settings.defaultGroup.hint"),
-  };
+  const title = t("settings.defaultGroup");
 
   if (!hasGroup) {
     return (
       <NavigationRow
-        {...labels}
+        title={title}
         icon="shield-outline"
-        value={t("settings.defaultGroup.create")}
+        value={t("blocks.createGroup")}
         onPress={() => navigation.navigate("GroupEditor")}
       />
     );
@@ -32,7 +29,7 @@ export function DefaultGroupRow() {
   return (
     <>
       <GroupPicker
-        {...labels}
+        title={title}
         groupId={defaultGroupId}
         onChange={(groupId) =>
           runCommand(updateSettings({ defaultGroupId: groupId }))

@@ -10,6 +10,8 @@ import { Column, Row } from "../../../ui/layout";
 import { ProgressRing } from "../../../ui/ProgressRing";
 
 const MAX_MARK_COUNT = 7;
+const WOKEN_MARK = { name: "check-circle", color: "success" } as const;
+const NOT_WOKEN_MARK = { name: "close-circle", color: "error" } as const;
 
 export function WakeRateCard({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
@@ -53,25 +55,13 @@ export function WakeRateCard({ stats }: { stats: Stats }) {
           </Column>
           {events.length > 0 && (
             <Row wrap gap="xs">
-              {events
-                .slice(-MAX_MARK_COUNT)
-                .map((event) =>
-                  isWoken(event) ? (
-                    <Icon
-                      key={event.id}
-                      name="check-circle"
-                      size={21}
-                      color="success"
-                    />
-                  ) : (
-                    <Icon
-                      key={event.id}
-                      name="close-circle"
-                      size={21}
-                      color="error"
-                    />
-                  ),
-                )}
+              {events.slice(-MAX_MARK_COUNT).map((event) => (
+                <Icon
+                  key={event.id}
+                  size={21}
+                  {...(isWoken(event) ? WOKEN_MARK : NOT_WOKEN_MARK)}
+                />
+              ))}
             </Row>
           )}
           {wakeStreak > 0 && (

@@ -5,12 +5,10 @@ import type { ActiveSession } from "../../../models/Session";
 import { Button } from "../../../ui/Button";
 import { CheckMark } from "../../../ui/CheckMark";
 import { EmptyState } from "../../../ui/EmptyState";
-import { Column } from "../../../ui/layout";
+import { ProgressRing } from "../../../ui/ProgressRing";
 import { StackScreen } from "../../../ui/StackScreen";
 import { useAnnouncement } from "../../../ui/useAnnouncement";
 import { getTimerInterval } from "../getTimerInterval";
-
-const CHECK_MARK_SIZE = 120;
 
 interface FinishedTimerViewProps {
   session: ActiveSession;
@@ -36,18 +34,27 @@ export function FinishedTimerView({
       backVariant="close"
       onBack={onClose}
       footer={
-        <Column gap="sm">
+        <>
           <Button label={t("common.done")} onPress={onClose} />
           <Button
             variant="text"
             label={t("timer.finished.restart")}
             onPress={onRestart}
           />
-        </Column>
+        </>
       }
     >
       <EmptyState
-        illustration={<CheckMark size={CHECK_MARK_SIZE} />}
+        illustration={
+          <ProgressRing
+            progress={1}
+            size={208}
+            strokeWidth={14}
+            color="success"
+          >
+            <CheckMark size={120} />
+          </ProgressRing>
+        }
         title={title}
         message={t("timer.finished.message", {
           duration: formatDuration(endMs - startMs),

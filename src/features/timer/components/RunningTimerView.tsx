@@ -24,7 +24,7 @@ export function RunningTimerView({ session, onClose }: RunningTimerViewProps) {
   const { runCommand, isScanning, commandDialog } = useCommand();
 
   const footer = (
-    <Column gap="sm">
+    <>
       <Button
         variant="tonal"
         label={t("common.cancel")}
@@ -42,7 +42,7 @@ export function RunningTimerView({ session, onClose }: RunningTimerViewProps) {
           }
         />
       )}
-    </Column>
+    </>
   );
   return (
     <StackScreen

@@ -13,17 +13,10 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { MAX_PASS_ALLOWANCE } from "../../../models/Settings";
-import { AppText } from "../../../ui/AppText";
-import { IconLabel } from "../../../ui/IconLabel";
-import { SegmentedControl } from "../../../ui/SegmentedControl";
-import { SettingCard } from "./SettingCard";
+import { ListSection } from "../../../ui/ListSection";
+import { OptionPicker } from "../../../ui/OptionPicker";
 
-const OPTIONS = Array.from({ length: MAX_PASS_ALLOWANCE + 1 }, (_, value) => ({
-  value,
-  label: String(value),
-}));
-
-export function PassAllowanceCard() {
+export function PassAllowanceSection() {
   const { t } = useTranslation();
   const { formatMonthDay } = useFormatters();
   const { runCommand, commandDialog } = useCommand();
@@ -32,6 +25,23 @@ export function PassAllowanceCard() {
   const now = useCurrentInstant(millisecondsInMinute);
   const { passAllowance } = state.settings;
   const isLocked = isBlockLockActive(state, now);
+
+  const options = Array.from(
+    { length: MAX_PASS_ALLOWANCE + 1 },
+    (_, count) => ({
+      value: count,
+      label: t("settings.passAllowance.option", { count }),
+      disabled: isLocked && count > passAllowance,
+    }),
+  );
+  const footer =
+    passAllowance === 0
+      ? t("settings.passAllowance.none")
+      : t("settings.passAllowance.remaining", {
+          remainingCount: countRemainingPasses(state, now),
+          passAllowance,
+          renewalDate: formatMonthDay(getMonthInterval(now).endMs),
+        });
 
   function confirmDecrease(nextAllowance: number) {
     return showDialog({
@@ -54,35 +64,23 @@ export function PassAllowanceCard() {
   }
 
   return (
-    <SettingCard
-      icon="ticket-outline"
-      title={t("settings.passAllowance.title")}
-      description={t("settings.passAllowance.description")}
-    >
-      <SegmentedControl
-        accessibilityLabel={t("settings.passAllowance.title")}
-        options={OPTIONS}
-        value={passAllowance}
-        onChange={changeAllowance}
-      />
-      <AppText centered variant="secondary">
-        {passAllowance === 0
-          ? t("settings.passAllowance.none")
-          : t("settings.passAllowance.remaining", {
-              remainingCount: countRemainingPasses(state, now),
-              passAllowance,
-              renewalDate: formatMonthDay(getMonthInterval(now).endMs),
-            })}
-      </AppText>
-      {isLocked && (
-        <IconLabel
-          icon="lock-outline"
-          color="wake"
-          label={formatRefusal({ code: "allowanceLocked" })}
+    <>
+      <ListSection footer={footer}>
+        <OptionPicker
+          icon="ticket-outline"
+          title={t("settings.passAllowance.title")}
+          message={
+            isLocked
+              ? formatRefusal({ code: "allowanceLocked" })
+              : t("settings.passAllowance.description")
+          }
+          options={options}
+          value={passAllowance}
+          onChange={changeAllowance}
         />
-      )}
+      </ListSection>
       {dialog}
       {commandDialog}
-    </SettingCard>
+    </>
   );
 }

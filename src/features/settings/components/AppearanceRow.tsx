@@ -5,18 +5,18 @@ import { appearanceAtom } from "../../../atoms/stateAtoms";
 import { updateSettings } from "../../../core/commands/settingsCommands";
 import { useCommand } from "../../../hooks/useCommand";
 import { settingsSchema } from "../../../models/Settings";
-import { SegmentedControl } from "../../../ui/SegmentedControl";
-import { SettingCard } from "./SettingCard";
+import { OptionPicker } from "../../../ui/OptionPicker";
 
-export function AppearanceCard() {
+export function AppearanceRow() {
   const { t } = useTranslation();
   const { runCommand, commandDialog } = useCommand();
   const appearance = useAtomValue(appearanceAtom);
 
   return (
-    <SettingCard icon="theme-light-dark" title={t("settings.appearance.title")}>
-      <SegmentedControl
-        accessibilityLabel={t("settings.appearance.title")}
+    <>
+      <OptionPicker
+        icon="circle-half-full"
+        title={t("settings.appearance.title")}
         options={settingsSchema.shape.appearance.options.map((value) => ({
           value,
           label: t(`settings.appearance.options.${value}`),
@@ -25,6 +25,6 @@ export function AppearanceCard() {
         onChange={(value) => runCommand(updateSettings({ appearance: value }))}
       />
       {commandDialog}
-    </SettingCard>
+    </>
   );
 }
