@@ -9,6 +9,13 @@ module.exports = {
   transformIgnorePatterns: [
     "node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|uuid|jotai))",
   ],
+  // React Native and its libraries set state from their own timeouts. Real ones
+  // would fire outside `act`, at a point that depends on the machine's load. The
+  // app's timeouts run on the simulated phone's clock.
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ["hrtime", "nextTick", "queueMicrotask", "setImmediate"],
+  },
   testTimeout: 60_000,
   collectCoverageFrom: ["src/**/*.{ts,tsx}"],
   coverageReporters: ["text-summary", "lcov"],

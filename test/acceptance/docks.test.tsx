@@ -1,17 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
 import { deskDock, hallDock } from "../support/builders";
+import { getButton, pressButton } from "../support/controls";
 import { renderDocks, saveDockName, scanNewTag } from "../support/docksScreen";
-import { pressButton } from "../support/pressButton";
 import { hallAlarm } from "../support/ringingScreen";
 
 test("check 3: a scanned and named tag appears in the Docks list", async () => {
   const phone = await renderDocks({ state: { docks: [] } });
 
   await scanNewTag(phone, hallDock.tagUid);
-  await saveDockName(phone, "Hall");
+  await saveDockName("Hall");
 
-  expect(screen.getByRole("button", { name: "Hall" })).toBeOnTheScreen();
+  expect(getButton("Hall")).toBeOnTheScreen();
 });
 
 test("check 11: unpairing the only dock of an alarm is refused and names the alarm", async () => {
@@ -19,8 +19,8 @@ test("check 11: unpairing the only dock of an alarm is refused and names the ala
     state: { docks: [hallDock, deskDock], alarms: [hallAlarm] },
   });
 
-  await pressButton(phone, "Hall");
-  await pressButton(phone, "Unpair dock");
+  await pressButton("Hall");
+  await pressButton("Unpair dock");
 
   expect(screen.getByText("“Hall” is still needed")).toBeOnTheScreen();
   expect(screen.getByText("Morning run")).toBeOnTheScreen();

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildWakeEvent } from "../support/builders";
+import { pressRadio } from "../support/controls";
 import { openTab } from "../support/openTab";
 import { renderApp } from "../support/renderApp";
 import { toEpochMs } from "../support/time";
@@ -18,7 +19,7 @@ test("check 12: three dock dismissals and one missed alarm are a wake rate of 75
   await renderApp({ state: { wakeEvents } });
 
   await openTab("Stats");
-  await fireEvent.press(screen.getByRole("radio", { name: "7 days" }));
+  await pressRadio("7 days");
 
   expect(screen.getByText("75%")).toBeOnTheScreen();
 });

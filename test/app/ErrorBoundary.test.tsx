@@ -1,7 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { ErrorBoundary } from "../../src/app/ErrorBoundary";
+import { pressButton } from "../support/controls";
 import { renderWithTheme } from "../ui/renderWithTheme";
 
 async function renderFailingScreen() {
@@ -41,7 +42,7 @@ test("Try again renders the screen again", async () => {
   const screenState = await renderFailingScreen();
   screenState.shouldThrow = false;
 
-  await userEvent.press(screen.getByRole("button", { name: "Try again" }));
+  await pressButton("Try again");
 
   expect(screen.getByText("Recovered")).toBeOnTheScreen();
 });

@@ -8,8 +8,8 @@ import {
 } from "../../src/core/commands/sessionCommands";
 import { startTimer } from "../../src/core/commands/timerCommands";
 import { buildAlarm, buildGroup, hallDock } from "../support/builders";
+import { buildTimerOptions } from "../support/builders";
 import { startHeadlessPhone } from "../support/startHeadlessPhone";
-import { buildTimerOptions } from "../support/timerOptions";
 
 const state = { alarms: [buildAlarm()], blockGroups: [buildGroup()] };
 

@@ -2,9 +2,9 @@ import { saveGroup } from "../../src/core/commands/groupCommands";
 import { stopSession } from "../../src/core/commands/sessionCommands";
 import { startTimer } from "../../src/core/commands/timerCommands";
 import { buildGroup, buildSchedule } from "../support/builders";
+import { buildTimerOptions } from "../support/builders";
 import { startHeadlessPhone } from "../support/startHeadlessPhone";
 import { toEpochMs } from "../support/time";
-import { buildTimerOptions } from "../support/timerOptions";
 
 async function startTimerAndQuit(durationMin: number, now = "14:00") {
   const { phone, app } = await startHeadlessPhone({

@@ -14,7 +14,11 @@ import type { Dock } from "../../src/models/Dock";
 import type { Occurrence } from "../../src/models/Occurrence";
 import type { PassUse } from "../../src/models/PassUse";
 import type { Schedule } from "../../src/models/Schedule";
-import type { ActiveSession, EndedSession } from "../../src/models/Session";
+import type {
+  ActiveSession,
+  EndedSession,
+  TimerOptions,
+} from "../../src/models/Session";
 import { DEFAULT_SETTINGS, type Settings } from "../../src/models/Settings";
 import type { Sound } from "../../src/models/Sound";
 import { EMPTY_STATE, type StoredState } from "../../src/models/StoredState";
@@ -147,6 +151,19 @@ export function buildEndedSession(
     state: "ended",
     endedAt: toEpochMs("05:00"),
     endedBy: "dock",
+    ...overrides,
+  };
+}
+
+/** A 25-minute timer on the default group that needs no dock. */
+export function buildTimerOptions(
+  overrides: Partial<TimerOptions> = {},
+): TimerOptions {
+  return {
+    durationMin: 25,
+    groupId: "social",
+    requireDockToCancel: false,
+    ringAtEnd: false,
     ...overrides,
   };
 }

@@ -1,7 +1,6 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
-
 import type { Dock } from "../../src/models/Dock";
 import type { PermissionName } from "../../src/models/Permissions";
+import { enterText, pressButtons } from "./controls";
 import type { RenderedPhone } from "./renderApp";
 
 const ALLOW_BUTTON_NAMES = {
@@ -17,17 +16,6 @@ interface OnboardingOptions {
   dock?: Pick<Dock, "name" | "tagUid">;
 }
 
-/** Presses each named button in turn, and lets the app react to each. */
-export async function pressButtons(
-  phone: RenderedPhone,
-  ...buttonNames: string[]
-): Promise<void> {
-  for (const name of buttonNames) {
-    await userEvent.press(screen.getByRole("button", { name }));
-    await phone.settle();
-  }
-}
-
 /** Takes a phone rendered with `isFreshInstall` from the first step to Home. */
 export async function completeOnboarding(
   phone: RenderedPhone,
@@ -39,14 +27,14 @@ export async function completeOnboarding(
         ? "Not now"
         : buttonName,
   );
-  await pressButtons(phone, "Continue", "Continue");
-  await pressButtons(phone, ...permissionButtonNames, "Continue");
+  await pressButtons("Continue", "Continue");
+  await pressButtons(...permissionButtonNames, "Continue");
   if (!dock) {
-    await pressButtons(phone, "Not now");
+    await pressButtons("Not now");
     return;
   }
-  await pressButtons(phone, "Pair a dock");
+  await pressButtons("Pair a dock");
   await phone.presentTag(dock.tagUid);
-  await fireEvent.changeText(screen.getByLabelText("Dock name"), dock.name);
-  await pressButtons(phone, "Save", "Get started");
+  await enterText("Dock name", dock.name);
+  await pressButtons("Save", "Get started");
 }

@@ -1,25 +1,19 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent } from "@testing-library/react-native";
 
 import { PASS_HOLD_MS } from "../../src/core/passes/passes";
+import { enterText, getButton, pressButton } from "./controls";
 import type { RenderedPhone } from "./renderApp";
 
 export function getHoldButton() {
-  return screen.getByRole("button", {
-    name: "Hold for 10 seconds to use a pass",
-  });
+  return getButton("Hold for 10 seconds to use a pass");
 }
 
 export function openPassConfirm() {
-  return fireEvent.press(
-    screen.getByRole("button", { name: /Emergency pass/ }),
-  );
+  return pressButton(/Emergency pass/);
 }
 
 export function typeReason(reason: string) {
-  return fireEvent.changeText(
-    screen.getByLabelText("Why do you need it?"),
-    reason,
-  );
+  return enterText("Why do you need it?", reason);
 }
 
 /** Presses the hold button for `durationMs`, and does not release it. */

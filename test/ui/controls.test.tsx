@@ -6,6 +6,7 @@ import { ProgressRing } from "../../src/ui/ProgressRing";
 import { PromptDialog } from "../../src/ui/PromptDialog";
 import { SwitchRow } from "../../src/ui/rows";
 import { WeekdaySelector } from "../../src/ui/WeekdaySelector";
+import { pressButton } from "../support/controls";
 import { renderWithTheme } from "./renderWithTheme";
 
 test("a figure and its units read as one text", async () => {
@@ -26,7 +27,7 @@ test("a loading button ignores presses", async () => {
   const onPress = jest.fn();
   await renderWithTheme(<Button loading label="Save" onPress={onPress} />);
 
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   expect(onPress).not.toHaveBeenCalled();
 });
@@ -74,7 +75,7 @@ test("a prompt shows the reason for a refusal and keeps the text", async () => {
   );
 
   await userEvent.type(screen.getByLabelText("Name"), "Hall");
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   expect(screen.getByRole("alert")).toHaveTextContent("Hall is taken");
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Hall");

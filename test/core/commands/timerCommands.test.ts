@@ -2,9 +2,9 @@ import { dismissWithDock } from "../../../src/core/commands/ringingCommands";
 import { pauseSession } from "../../../src/core/commands/sessionCommands";
 import { startTimer } from "../../../src/core/commands/timerCommands";
 import { buildGroup, hallDock } from "../../support/builders";
+import { buildTimerOptions } from "../../support/builders";
 import { startHeadlessPhone } from "../../support/startHeadlessPhone";
 import { toEpochMs } from "../../support/time";
-import { buildTimerOptions } from "../../support/timerOptions";
 
 async function startWithTimer(timerOverrides, phoneOptions = {}) {
   const result = await startHeadlessPhone({

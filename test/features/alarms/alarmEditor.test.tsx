@@ -1,29 +1,31 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import {
+  enterText,
+  getButton,
+  getSwitch,
+  pressButton,
+  pressCheckbox,
+  pressSwitch,
+} from "../../support/controls";
 import { openTab } from "../../support/openTab";
 import { renderApp } from "../../support/renderApp";
-import {
-  openNewAlarm,
-  openStoredAlarm,
-  pressButton,
-  pressControl,
-} from "./support";
+import { openNewAlarm, openStoredAlarm } from "./support";
 
 function typeLabel(text: string) {
-  return fireEvent.changeText(screen.getByLabelText("Label"), text);
+  return enterText("Label", text);
 }
 
 test("Save stores the fields of a new alarm", async () => {
   const phone = await openNewAlarm();
   await phone.pickTime(18, 45);
-  await pressControl("checkbox", "Monday");
-  await pressControl("checkbox", "Friday");
+  await pressCheckbox("Monday");
+  await pressCheckbox("Friday");
   await typeLabel("  Swim ");
-  await pressControl("switch", "Volume ramp");
-  await pressControl("switch", "Require dock");
+  await pressSwitch("Volume ramp");
+  await pressSwitch("Require dock");
 
   await pressButton("Save");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toMatchObject([
     {
@@ -39,14 +41,13 @@ test("Save stores the fields of a new alarm", async () => {
 });
 
 test("Save returns to the Alarms tab when the editor was opened from Home", async () => {
-  const phone = await renderApp();
+  await renderApp();
   await pressButton("Add alarm");
   await typeLabel("Swim");
 
   await pressButton("Save");
-  await phone.settle();
 
-  expect(screen.getByRole("switch", { name: "Swim, 7:00 AM" })).toBeChecked();
+  expect(getSwitch("Swim, 7:00 AM")).toBeChecked();
 });
 
 test("Save replaces the edited alarm", async () => {
@@ -54,7 +55,6 @@ test("Save replaces the edited alarm", async () => {
   await typeLabel("Swim");
 
   await pressButton("Save");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toMatchObject([
     { id: "alarm-1", label: "Swim" },
@@ -69,14 +69,13 @@ test("a daily 06:00 alarm saved at 23:00 before the DST gap rings in 6 hours", a
   }
   expect(screen.getByText("Rings in 6 h")).toBeOnTheScreen();
   await pressButton("Save");
-  await phone.settle();
   expect(screen.getByText("Next one rings in 6 h")).toBeOnTheScreen();
   await openTab("Home");
   expect(screen.getByText(/in 6 h$/)).toBeOnTheScreen();
 
   await phone.advanceTo(Date.parse("2027-03-28T04:00:00Z"));
 
-  expect(screen.getByRole("button", { name: "Scan dock" })).toBeOnTheScreen();
+  expect(getButton("Scan dock")).toBeOnTheScreen();
 });
 
 test.each([
@@ -87,7 +86,6 @@ test.each([
   await typeLabel("a".repeat(length));
 
   await pressButton("Save");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toHaveLength(alarmCount);
 });
@@ -116,11 +114,10 @@ test("a double tap on Save adds one alarm", async () => {
 });
 
 test("a failed write is reported and keeps the form", async () => {
-  const phone = await openNewAlarm({ faults: { unwritableKeys: ["alarms"] } });
+  await openNewAlarm({ faults: { unwritableKeys: ["alarms"] } });
   await typeLabel("Swim");
 
   await pressButton("Save");
-  await phone.settle();
   expect(screen.getByText(/That couldn’t be saved/)).toBeOnTheScreen();
   await pressButton("OK");
 
@@ -142,16 +139,15 @@ test("Cancel asks before it discards a changed time", async () => {
   await pressButton("Cancel");
   await pressButton("Discard");
 
-  expect(screen.getByRole("switch", { name: /6:00 AM/ })).toBeOnTheScreen();
+  expect(getSwitch(/6:00 AM/)).toBeOnTheScreen();
 });
 
 test("Delete alarm removes it and leaves an edited form without asking", async () => {
-  const phone = await openStoredAlarm();
+  await openStoredAlarm();
   await typeLabel("Swim");
 
   await pressButton("Delete alarm");
   await pressButton("Delete");
-  await phone.settle();
 
   expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
 });

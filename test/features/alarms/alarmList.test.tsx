@@ -2,14 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { MAX_ALARM_COUNT } from "../../../src/models/Alarm";
 import { buildAlarm, deskDock, hallDock } from "../../support/builders";
+import { getButton, pressButton, pressSwitch } from "../../support/controls";
 import { MINUTE_MS } from "../../support/time";
-import {
-  openAlarms,
-  performCardAction,
-  pressButton,
-  pressControl,
-  withAlarm,
-} from "./support";
+import { openAlarms, performCardAction, withAlarm } from "./support";
 
 test("without alarms the list shows its empty state", async () => {
   await openAlarms();
@@ -63,8 +58,7 @@ test("the countdown to the next alarm follows the clock", async () => {
 test("the switch disables an alarm", async () => {
   const phone = await openAlarms(withAlarm());
 
-  await pressControl("switch", /Morning run/);
-  await phone.settle();
+  await pressSwitch(/Morning run/);
 
   expect(screen.getByText("All alarms are off")).toBeOnTheScreen();
   expect(phone.readStored("alarms")).toMatchObject([{ enabled: false }]);
@@ -75,7 +69,6 @@ test("an alarm is deleted after a confirmation", async () => {
 
   await performCardAction("delete");
   await pressButton("Delete");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toEqual([]);
 });
@@ -95,7 +88,6 @@ test("cancelling the confirmation keeps the alarm", async () => {
   await performCardAction("delete");
 
   await pressButton("Cancel");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toHaveLength(1);
 });
@@ -107,7 +99,7 @@ test("the 51st alarm cannot be added, and the limit is named", async () => {
   await openAlarms({ state: { alarms } });
 
   expect(screen.getByText(/You can have up to 50 alarms/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Add alarm" })).toBeDisabled();
+  expect(getButton("Add alarm")).toBeDisabled();
 });
 
 test("unreadable alarms show the banner instead of the empty state", async () => {

@@ -1,12 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  openAlarms,
-  openNewAlarm,
-  pressButton,
-  pressControl,
-  withAlarm,
-} from "./support";
+import { getSwitch, pressButton, pressSwitch } from "../../support/controls";
+import { openAlarms, openNewAlarm, withAlarm } from "./support";
 
 const undetermined = {
   permissions: {
@@ -28,7 +23,6 @@ test("the first save asks for notifications, then system alarms", async () => {
   const { permission } = phone.device.sheets;
 
   await pressButton("Save");
-  await phone.settle();
   const firstPrompt = permission.request;
   await phone.answerPrompt("granted");
 
@@ -41,10 +35,9 @@ test("the first save asks for notifications, then system alarms", async () => {
 test("enabling an alarm asks for its permissions first", async () => {
   const phone = await openAlarms(withAlarm({ enabled: false }, undetermined));
 
-  await pressControl("switch", /Morning run/);
-  await phone.settle();
+  await pressSwitch(/Morning run/);
 
-  expect(screen.getByRole("switch", { name: /Morning run/ })).toBeChecked();
+  expect(getSwitch(/Morning run/)).toBeChecked();
   expect(phone.state.permissions.systemAlarms).toBe("granted");
 });
 
@@ -52,7 +45,6 @@ test("with notifications denied an alarm is saved off, and the user is told", as
   const phone = await openNewAlarm(denied);
 
   await pressButton("Save");
-  await phone.settle();
 
   expect(screen.getByText("Saved, but turned off")).toBeOnTheScreen();
   expect(phone.readStored("alarms")).toMatchObject([{ enabled: false }]);
@@ -61,10 +53,8 @@ test("with notifications denied an alarm is saved off, and the user is told", as
 test("the saved-off dialog leads to iOS Settings", async () => {
   const phone = await openNewAlarm(denied);
   await pressButton("Save");
-  await phone.settle();
 
   await pressButton("Open Settings");
-  await phone.settle();
 
   expect(phone.countCalls("appLifecycle.openSystemSettings")).toBe(1);
 });
@@ -72,8 +62,7 @@ test("the saved-off dialog leads to iOS Settings", async () => {
 test("with notifications denied an alarm cannot be enabled", async () => {
   const phone = await openAlarms(withAlarm({ enabled: false }, denied));
 
-  await pressControl("switch", /Morning run/);
-  await phone.settle();
+  await pressSwitch(/Morning run/);
 
   expect(
     screen.getByText(/can’t ring without notifications/),

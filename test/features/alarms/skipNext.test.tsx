@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { WEEKEND_MASK } from "../../../src/core/time/weekdays";
+import { pressButton } from "../../support/controls";
 import { toEpochMs } from "../../support/time";
 import {
   openAlarms,
   openStoredAlarm,
   performCardAction,
-  pressButton,
   withAlarm,
 } from "./support";
 
@@ -16,20 +16,18 @@ const skip = {
 };
 
 test("Skip next shows the skipped occurrence and the following one", async () => {
-  const phone = await openAlarms(withAlarm());
+  await openAlarms(withAlarm());
 
   await pressButton("Skip next");
-  await phone.settle();
 
   expect(screen.getByText("Skipping 6:00 AM today")).toBeOnTheScreen();
   expect(screen.getByText("Next one rings in 1 d 1 h")).toBeOnTheScreen();
 });
 
 test("Undo restores a skipped occurrence", async () => {
-  const phone = await openAlarms(withAlarm(skip));
+  await openAlarms(withAlarm(skip));
 
   await pressButton("Undo skip");
-  await phone.settle();
 
   expect(screen.getByText("Next one rings in 1 h")).toBeOnTheScreen();
 });

@@ -1,15 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildAlarm, buildGroup } from "../../support/builders";
-import { toEpochMs } from "../../support/time";
 import {
-  openAlarms,
-  openStoredAlarm,
+  getButton,
+  getSwitch,
   pressButton,
-  pressControl,
   pressDialogButton,
-  withAlarm,
-} from "./support";
+  pressRadio,
+  pressSwitch,
+} from "../../support/controls";
+import { toEpochMs } from "../../support/time";
+import { openAlarms, openStoredAlarm, withAlarm } from "./support";
 
 const blockGroups = [buildGroup(), buildGroup({ id: "games", name: "Games" })];
 const sleepBlock = { groupId: "social", bedtimeMin: 22 * 60, extraMin: 0 };
@@ -18,7 +19,7 @@ const nighttime = { now: "05:00", state: { blockGroups } };
 
 async function turnOnSleepBlock() {
   await pressButton(/^Sleep block/);
-  await pressControl("switch", "Sleep block");
+  await pressSwitch("Sleep block");
 }
 
 test.each([
@@ -28,7 +29,7 @@ test.each([
 ])("an unavailable sleep block explains: %s", async (reason, options) => {
   await openStoredAlarm(options);
 
-  expect(screen.getByRole("button", { name: /^Sleep block/ })).toBeDisabled();
+  expect(getButton(/^Sleep block/)).toBeDisabled();
   expect(screen.getByText(reason)).toBeOnTheScreen();
 });
 
@@ -36,13 +37,12 @@ test("Save stores the group, the bedtime and the extra minutes", async () => {
   const phone = await openStoredAlarm(withAlarm({}, daytime));
   await turnOnSleepBlock();
   await pressButton("Group, Social");
-  await pressControl("radio", "Games");
+  await pressRadio("Games");
   await phone.pickTime(23, 15);
-  await pressControl("radio", "30 min");
+  await pressRadio("30 min");
   await pressButton("Back");
 
   await pressButton("Save");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toMatchObject([
     {
@@ -54,11 +54,10 @@ test("Save stores the group, the bedtime and the extra minutes", async () => {
 test("the switch removes a sleep block", async () => {
   const phone = await openStoredAlarm(withAlarm({ sleepBlock }, daytime));
   await pressButton(/^Sleep block/);
-  await pressControl("switch", "Sleep block");
+  await pressSwitch("Sleep block");
   await pressButton("Back");
 
   await pressButton("Save");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toMatchObject([{ sleepBlock: null }]);
 });
@@ -66,9 +65,8 @@ test("the switch removes a sleep block", async () => {
 test("turning off Require dock turns off the sleep block", async () => {
   const phone = await openStoredAlarm(withAlarm({ sleepBlock }, daytime));
 
-  await pressControl("switch", "Require dock");
+  await pressSwitch("Require dock");
   await pressButton("Save");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toMatchObject([{ sleepBlock: null }]);
 });
@@ -93,7 +91,7 @@ test("a third sleep block cannot be turned on, and the limit is named", async ()
 
   await pressButton(/^Sleep block/);
 
-  expect(screen.getByRole("switch", { name: "Sleep block" })).toBeDisabled();
+  expect(getSwitch("Sleep block")).toBeDisabled();
   expect(screen.getByText(/^Up to 2 alarms/)).toBeOnTheScreen();
 });
 
@@ -107,22 +105,17 @@ test.each([
     await turnOnSleepBlock();
     await pressButton("Back");
     await pressButton("Save");
-    await phone.settle();
 
     await pressDialogButton("Block Social now?", answer);
-    await phone.settle();
 
     expect(phone.isAppShielded("Chatter")).toBe(isShielded);
   },
 );
 
 test("enabling an alarm after its bedtime asks first", async () => {
-  const phone = await openAlarms(
-    withAlarm({ sleepBlock, enabled: false }, nighttime),
-  );
+  await openAlarms(withAlarm({ sleepBlock, enabled: false }, nighttime));
 
-  await pressControl("switch", /Morning run/);
-  await phone.settle();
+  await pressSwitch(/Morning run/);
 
   expect(screen.getByText("Block Social now?")).toBeOnTheScreen();
 });
@@ -135,7 +128,6 @@ test("undoing a skip after bedtime asks first", async () => {
   await phone.advanceTo("23:00");
 
   await pressButton("Undo skip");
-  await phone.settle();
 
   expect(screen.getByText("Block Social now?")).toBeOnTheScreen();
 });
@@ -149,10 +141,9 @@ test("the editor is read-only during the sleep block", async () => {
 });
 
 test("the card's switch is refused during the sleep block", async () => {
-  const phone = await openAlarms(withAlarm({ sleepBlock }, nighttime));
+  await openAlarms(withAlarm({ sleepBlock }, nighttime));
 
-  await pressControl("switch", /Morning run/);
-  await phone.settle();
+  await pressSwitch(/Morning run/);
 
   expect(screen.getByText(/sleep block is on, so it can’t/)).toBeOnTheScreen();
 });

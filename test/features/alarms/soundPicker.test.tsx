@@ -1,12 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildSound } from "../../support/builders";
-import {
-  openStoredAlarm,
-  pressButton,
-  pressControl,
-  withAlarm,
-} from "./support";
+import { pressButton, pressRadio } from "../../support/controls";
+import { openStoredAlarm, withAlarm } from "./support";
 
 async function openSoundPicker() {
   const phone = await openStoredAlarm(
@@ -19,14 +15,14 @@ async function openSoundPicker() {
 test("choosing a sound previews it", async () => {
   const phone = await openSoundPicker();
 
-  await pressControl("radio", "Marimba");
+  await pressRadio("Marimba");
 
   expect(phone.playback?.source.fileUri).toBe("marimba.wav");
 });
 
 test("leaving the picker stops the preview", async () => {
   const phone = await openSoundPicker();
-  await pressControl("radio", "Marimba");
+  await pressRadio("Marimba");
 
   await pressButton("Back");
 
@@ -35,23 +31,21 @@ test("leaving the picker stops the preview", async () => {
 
 test("Save stores a chosen imported sound", async () => {
   const phone = await openSoundPicker();
-  await pressControl("radio", "Birds");
+  await pressRadio("Birds");
   await pressButton("Back");
 
   await pressButton("Save");
-  await phone.settle();
 
   expect(phone.readStored("alarms")).toMatchObject([{ soundId: "sound-1" }]);
 });
 
 test("a chosen sound that is deleted in the library falls back to the default", async () => {
-  const phone = await openSoundPicker();
-  await pressControl("radio", "Birds");
+  await openSoundPicker();
+  await pressRadio("Birds");
 
   await pressButton("Sound library");
   await pressButton("Delete Birds");
   await pressButton("Delete");
-  await phone.settle();
   await pressButton("Back");
 
   expect(screen.getByRole("radio", { name: "First Light" })).toBeChecked();

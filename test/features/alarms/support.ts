@@ -1,38 +1,11 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  within,
-} from "@testing-library/react-native";
+import { fireEvent } from "@testing-library/react-native";
 
 import type { Alarm } from "../../../src/models/Alarm";
 import { buildAlarm } from "../../support/builders";
+import { getButton, pressButton } from "../../support/controls";
 import type { PhoneOptions } from "../../support/createPhoneSeed";
 import { openTab } from "../../support/openTab";
 import { renderApp } from "../../support/renderApp";
-
-// FlatList and the tab view set state from their own timeouts, which would fire
-// outside `act`. The app's timeouts run on the simulated phone's clock.
-jest.useFakeTimers({
-  doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-});
-
-/** `fireEvent.press` would await the handler, which may itself wait for a dialog. */
-export function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
-
-export function pressDialogButton(dialogTitle: string, name: string) {
-  const dialog = within(screen.getByLabelText(dialogTitle));
-  return userEvent.press(dialog.getByRole("button", { name }));
-}
-
-export function pressControl(
-  role: "switch" | "checkbox" | "radio",
-  name: string | RegExp,
-) {
-  return userEvent.press(screen.getByRole(role, { name }));
-}
 
 /** Returns the options of a phone that holds the default alarm with `overrides`. */
 export function withAlarm(
@@ -64,9 +37,7 @@ export async function openStoredAlarm(options = withAlarm()) {
 }
 
 export function performCardAction(actionName: string) {
-  return fireEvent(
-    screen.getByRole("button", { name: /^Morning run/ }),
-    "accessibilityAction",
-    { nativeEvent: { actionName } },
-  );
+  return fireEvent(getButton(/^Morning run/), "accessibilityAction", {
+    nativeEvent: { actionName },
+  });
 }

@@ -6,8 +6,8 @@ import {
   buildSchedule,
   hallDock,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
-import { getButton, openBlocks } from "./support";
+import { getButton, pressButton } from "../../support/controls";
+import { openBlocks } from "./support";
 
 const dockGroups = [buildGroup()];
 const plainGroups = [buildGroup({ requireDockToUnlock: false })];
@@ -16,7 +16,7 @@ const activeState = { sessions: [buildActiveSession()] };
 test("Block now blocks a group that needs no dock at once", async () => {
   const phone = await openBlocks({ state: { blockGroups: plainGroups } });
 
-  await pressButton(phone, "Block now, Social");
+  await pressButton("Block now, Social");
 
   expect(phone.isAppShielded("Chatter")).toBe(true);
   expect(screen.getByText("Until you end it")).toBeOnTheScreen();
@@ -25,9 +25,9 @@ test("Block now blocks a group that needs no dock at once", async () => {
 test("Block now blocks a dock-required group after a confirmation", async () => {
   const phone = await openBlocks({ state: { blockGroups: dockGroups } });
 
-  await pressButton(phone, "Block now, Social");
+  await pressButton("Block now, Social");
   expect(phone.isAppShielded("Chatter")).toBe(false);
-  await pressButton(phone, "Block");
+  await pressButton("Block");
 
   expect(phone.isAppShielded("Chatter")).toBe(true);
 });
@@ -35,22 +35,22 @@ test("Block now blocks a dock-required group after a confirmation", async () => 
 test("a cancelled confirmation blocks nothing", async () => {
   const phone = await openBlocks({ state: { blockGroups: dockGroups } });
 
-  await pressButton(phone, "Block now, Social");
-  await pressButton(phone, "Cancel");
+  await pressButton("Block now, Social");
+  await pressButton("Cancel");
 
   expect(phone.isAppShielded("Chatter")).toBe(false);
 });
 
 test("a Block now that iOS refuses is explained and not shown as blocked", async () => {
-  const phone = await openBlocks({
+  await openBlocks({
     state: { blockGroups: plainGroups },
     faults: { failingCalls: ["screenTimeGate.applyShield"] },
   });
 
-  await pressButton(phone, "Block now, Social");
+  await pressButton("Block now, Social");
 
   expect(screen.getByText(/iOS didn’t accept this block/)).toBeOnTheScreen();
-  await pressButton(phone, "OK");
+  await pressButton("OK");
   expect(screen.queryByText("Blocked")).not.toBeOnTheScreen();
 });
 
@@ -70,7 +70,7 @@ test("Stop ends a block that needs no dock without a scan", async () => {
     state: { blockGroups: plainGroups, activeState },
   });
 
-  await pressButton(phone, "Stop, Social");
+  await pressButton("Stop, Social");
 
   expect(phone.isAppShielded("Chatter")).toBe(false);
 });
@@ -83,15 +83,15 @@ test("an unlocked window is shown as released until its end", async () => {
 
   await phone.scanDock(hallDock, "Unlock, Social");
 
-  expect(screen.getByText("Released until 5:00 PM today")).toBeOnTheScreen();
+  expect(screen.getByText("Unlocked until 5:00 PM today")).toBeOnTheScreen();
 });
 
 test("a group without apps offers its editor instead of Block now", async () => {
-  const phone = await openBlocks({
+  await openBlocks({
     state: { blockGroups: [buildGroup({ selection: null })] },
   });
 
-  await pressButton(phone, "Choose apps, Social");
+  await pressButton("Choose apps, Social");
 
   expect(getButton("Apps and websites, Choose")).toBeOnTheScreen();
 });

@@ -7,14 +7,14 @@ import {
   buildGroup,
   buildSchedule,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
 import {
-  chooseApps,
+  enterText,
   getButton,
   getSwitch,
-  openGroup,
-  openNewGroup,
-} from "./support";
+  pressButton,
+  pressSwitch,
+} from "../../support/controls";
+import { chooseApps, openGroup, openNewGroup } from "./support";
 
 const blockGroups = [buildGroup()];
 
@@ -22,7 +22,7 @@ test("a new group requires the dock and restricts only app removal", async () =>
   const phone = await openNewGroup();
   await chooseApps(phone, ["Gem Drop"]);
 
-  await pressButton(phone, "Save");
+  await pressButton("Save");
 
   expect(phone.readStored("blockGroups")).toMatchObject([
     {
@@ -47,8 +47,8 @@ test.each([
 ])("the switch %s saves %j", async (name, expectedChange) => {
   const phone = await openGroup({ state: { blockGroups } });
 
-  await fireEvent.press(getSwitch(name));
-  await pressButton(phone, "Save");
+  await pressSwitch(name);
+  await pressButton("Save");
 
   expect(phone.readStored("blockGroups")).toEqual([buildGroup(expectedChange)]);
 });
@@ -57,10 +57,10 @@ test.each([
   ["   ", "Enter a name."],
   ["x".repeat(41), "Use 40 characters or fewer."],
 ])("the name %j is refused with %j", async (name, expectedMessage) => {
-  const phone = await openGroup({ state: { blockGroups } });
+  await openGroup({ state: { blockGroups } });
 
-  await fireEvent.changeText(screen.getByLabelText("Name"), name);
-  await pressButton(phone, "Save");
+  await enterText("Name", name);
+  await pressButton("Save");
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -76,7 +76,7 @@ test("without a dock the requirement is off and disabled, with the pairing hint"
 test("Pair a dock starts a pairing scan", async () => {
   const phone = await openNewGroup({ state: { docks: [] } });
 
-  await pressButton(phone, "Pair a dock");
+  await pressButton("Pair a dock");
 
   expect(phone.device.sheets.scan.isOpen).toBe(true);
 });
@@ -86,37 +86,37 @@ test("a failed write is reported and keeps the form", async () => {
   await chooseApps(phone, ["Gem Drop"]);
   phone.faults.unwritableKeys = ["blockGroups"];
 
-  await pressButton(phone, "Save");
+  await pressButton("Save");
 
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
-  await pressButton(phone, "OK");
+  await pressButton("OK");
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Games");
 });
 
 test("Cancel leaves an unchanged form without a question", async () => {
-  const phone = await openGroup({ state: { blockGroups } });
+  await openGroup({ state: { blockGroups } });
 
-  await pressButton(phone, "Cancel");
+  await pressButton("Cancel");
 
   expect(getButton("Block now, Social")).toBeOnTheScreen();
 });
 
 test("Cancel asks before it discards a change", async () => {
   const phone = await openGroup({ state: { blockGroups } });
-  await fireEvent.changeText(screen.getByLabelText("Name"), "Feeds");
+  await enterText("Name", "Feeds");
 
-  await pressButton(phone, "Cancel");
-  await pressButton(phone, "Discard");
+  await pressButton("Cancel");
+  await pressButton("Discard");
 
   expect(phone.readStored("blockGroups")).toEqual(blockGroups);
   expect(getButton("Block now, Social")).toBeOnTheScreen();
 });
 
 test("a confirmed deletion removes the group", async () => {
-  const phone = await openGroup({ state: { blockGroups } });
+  await openGroup({ state: { blockGroups } });
 
-  await pressButton(phone, "Delete group");
-  await pressButton(phone, "Delete");
+  await pressButton("Delete group");
+  await pressButton("Delete");
 
   expect(screen.getByText("No groups yet")).toBeOnTheScreen();
 });
@@ -124,7 +124,7 @@ test("a confirmed deletion removes the group", async () => {
 test("a cancelled deletion keeps the group", async () => {
   const phone = await openGroup({ state: { blockGroups } });
 
-  await pressButton(phone, "Delete group");
+  await pressButton("Delete group");
   await fireEvent.press(screen.getAllByText("Cancel").at(-1)!);
 
   expect(screen.queryByText("Delete Social?")).not.toBeOnTheScreen();
@@ -133,7 +133,7 @@ test("a cancelled deletion keeps the group", async () => {
 
 test("the deletion dialog names what goes with the group", async () => {
   const sleepBlock = { groupId: "social", bedtimeMin: 23 * 60, extraMin: 0 };
-  const phone = await openGroup({
+  await openGroup({
     state: {
       blockGroups: [buildGroup({ requireDockToUnlock: false })],
       schedules: [buildSchedule()],
@@ -143,7 +143,7 @@ test("the deletion dialog names what goes with the group", async () => {
     },
   });
 
-  await pressButton(phone, "Delete group");
+  await pressButton("Delete group");
 
   expect(
     screen.getByText(

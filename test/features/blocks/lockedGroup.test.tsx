@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildActiveSession,
@@ -6,9 +6,9 @@ import {
   buildSchedule,
   hallDock,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
+import { enterText, getButton, pressButton } from "../../support/controls";
 import { toEpochMs } from "../../support/time";
-import { getButton, openGroup } from "./support";
+import { openGroup } from "./support";
 
 const state = { blockGroups: [buildGroup()], schedules: [buildSchedule()] };
 
@@ -34,9 +34,9 @@ test("a dock scan makes a locked group editable", async () => {
 });
 
 test("a locked group links to the emergency pass", async () => {
-  const phone = await openGroup({ now: "10:00", state });
+  await openGroup({ now: "10:00", state });
 
-  await pressButton(phone, "Emergency pass");
+  await pressButton("Emergency pass");
 
   expect(
     screen.getByRole("heading", { name: "Emergency pass" }),
@@ -45,7 +45,7 @@ test("a locked group links to the emergency pass", async () => {
 
 test("a window that opens during an edit locks the form and keeps the draft", async () => {
   const phone = await openGroup({ now: "08:59", state });
-  await fireEvent.changeText(screen.getByLabelText("Name"), "Feeds");
+  await enterText("Name", "Feeds");
 
   await phone.advanceTo("09:00");
   await phone.scanDock(hallDock, "Unlock");
@@ -59,12 +59,12 @@ test("cancelling a timer leaves the group locked while its window is open", asyn
     startedAt: toEpochMs("08:50"),
     plannedEnd: toEpochMs("09:30"),
   });
-  const phone = await openGroup({
+  await openGroup({
     now: "09:10",
     state: { ...state, activeState: { sessions: [timer] } },
   });
 
-  await pressButton(phone, "Cancel timer");
+  await pressButton("Cancel timer");
 
   expect(getButton("Unlock")).toBeOnTheScreen();
 });

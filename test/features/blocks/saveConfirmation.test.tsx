@@ -5,23 +5,21 @@ import {
   buildGroup,
   buildSchedule,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
-import type { RenderedPhone } from "../../support/renderApp";
 import {
-  chooseApps,
+  enterText,
   getButton,
-  getSwitch,
-  openGroup,
-  openNewGroup,
-} from "./support";
+  pressButton,
+  pressSwitch,
+} from "../../support/controls";
+import { chooseApps, openGroup, openNewGroup } from "./support";
 
 const plainGroups = [buildGroup({ requireDockToUnlock: false })];
 
 /** The default schedule runs on weekdays from 09:00 to 17:00. */
-async function saveDefaultSchedule(phone: RenderedPhone) {
-  await pressButton(phone, "Add schedule");
-  await pressButton(phone, "Done");
-  await pressButton(phone, "Save");
+async function saveDefaultSchedule() {
+  await pressButton("Add schedule");
+  await pressButton("Done");
+  await pressButton("Save");
 }
 
 test("a schedule whose window is open asks for confirmation, then shields at once", async () => {
@@ -30,10 +28,10 @@ test("a schedule whose window is open asks for confirmation, then shields at onc
     state: { blockGroups: [buildGroup()] },
   });
 
-  await saveDefaultSchedule(phone);
+  await saveDefaultSchedule();
   expect(screen.getByText(/until 5:00 PM today.*your dock/)).toBeOnTheScreen();
   expect(phone.isAppShielded("Chatter")).toBe(false);
-  await pressButton(phone, "Save and block");
+  await pressButton("Save and block");
 
   expect(phone.isAppShielded("Chatter")).toBe(true);
   expect(screen.getByText("Blocked")).toBeOnTheScreen();
@@ -45,7 +43,7 @@ test("a cancelled confirmation stores nothing and keeps the draft", async () => 
     state: { blockGroups: [buildGroup()] },
   });
 
-  await saveDefaultSchedule(phone);
+  await saveDefaultSchedule();
   await fireEvent.press(screen.getAllByText("Cancel").at(-1)!);
 
   expect(phone.readStored("schedules")).toEqual([]);
@@ -53,27 +51,27 @@ test("a cancelled confirmation stores nothing and keeps the draft", async () => 
 });
 
 test("requiring the dock for a running block asks for confirmation", async () => {
-  const phone = await openGroup({
+  await openGroup({
     state: {
       blockGroups: plainGroups,
       activeState: { sessions: [buildActiveSession()] },
     },
   });
 
-  await fireEvent.press(getSwitch("Require dock to unlock"));
-  await pressButton(phone, "Save");
+  await pressSwitch("Require dock to unlock");
+  await pressButton("Save");
 
   expect(screen.getByText(/until you end it.*your dock/)).toBeOnTheScreen();
 });
 
 test("renaming a group whose window already blocks needs no confirmation", async () => {
-  const phone = await openGroup({
+  await openGroup({
     now: "10:00",
     state: { blockGroups: plainGroups, schedules: [buildSchedule()] },
   });
 
-  await fireEvent.changeText(screen.getByLabelText("Name"), "Feeds");
-  await pressButton(phone, "Save");
+  await enterText("Name", "Feeds");
+  await pressButton("Save");
 
   expect(getButton("Stop, Feeds")).toBeOnTheScreen();
 });
@@ -81,11 +79,11 @@ test("renaming a group whose window already blocks needs no confirmation", async
 test("a scheduled group that is saved without a dock can be stopped", async () => {
   const phone = await openNewGroup({ now: "09:05", state: { docks: [] } });
   await chooseApps(phone, ["Gem Drop"]);
-  await saveDefaultSchedule(phone);
-  await pressButton(phone, "Save and block");
+  await saveDefaultSchedule();
+  await pressButton("Save and block");
   expect(phone.isAppShielded("Gem Drop")).toBe(true);
 
-  await pressButton(phone, "Stop, Games");
+  await pressButton("Stop, Games");
 
   expect(phone.isAppShielded("Gem Drop")).toBe(false);
 });

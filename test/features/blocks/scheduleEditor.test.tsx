@@ -2,8 +2,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createDayMask, WEEKDAYS_MASK } from "../../../src/core/time/weekdays";
 import { buildAlarm, buildGroup, buildSchedule } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
-import { getButton, getSwitch, openGroup } from "./support";
+import {
+  getButton,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  pressSwitch,
+} from "../../support/controls";
+import { openGroup } from "./support";
 
 const blockGroups = [buildGroup()];
 
@@ -16,16 +22,16 @@ async function openSchedule(schedule = buildSchedule()) {
 }
 
 async function selectBound(name: RegExp) {
-  await fireEvent.press(screen.getByRole("radio", { name }));
+  await pressRadio(name);
 }
 
 test("a new schedule is stored only when its group is saved", async () => {
   const phone = await openGroup({ state: { blockGroups } });
 
-  await pressButton(phone, "Add schedule");
-  await pressButton(phone, "Done");
+  await pressButton("Add schedule");
+  await pressButton("Done");
   expect(phone.readStored("schedules")).toEqual([]);
-  await pressButton(phone, "Save");
+  await pressButton("Save");
 
   expect(phone.readStored("schedules")).toMatchObject([
     { groupId: "social", days: WEEKDAYS_MASK, startMin: 540, endMin: 1020 },
@@ -38,7 +44,7 @@ test("the wheel edits the selected bound", async () => {
   await phone.pickTime(10, 15);
   await selectBound(/^Until/);
   await phone.pickTime(18, 30);
-  await pressButton(phone, "Done");
+  await pressButton("Done");
 
   expect(getButton("10:15 AM – 6:30 PM")).toBeOnTheScreen();
 });
@@ -52,20 +58,20 @@ test("an end before the start is explained as overnight", async () => {
 });
 
 test("All day sets the window from midnight to midnight", async () => {
-  const phone = await openSchedule();
+  await openSchedule();
 
-  await fireEvent.press(getSwitch("All day"));
+  await pressSwitch("All day");
 
   expect(screen.getByText(/from midnight to midnight/)).toBeOnTheScreen();
-  await pressButton(phone, "Done");
+  await pressButton("Done");
   expect(getButton("All day")).toBeOnTheScreen();
 });
 
 test("turning All day off restores the default hours", async () => {
   await openSchedule();
 
-  await fireEvent.press(getSwitch("All day"));
-  await fireEvent.press(getSwitch("All day"));
+  await pressSwitch("All day");
+  await pressSwitch("All day");
 
   expect(screen.getByText("From 9:00 AM")).toBeOnTheScreen();
 });
@@ -74,7 +80,7 @@ test("a 10-minute window is refused until it is long enough", async () => {
   const phone = await openSchedule();
   await phone.pickTime(16, 50);
 
-  await pressButton(phone, "Done");
+  await pressButton("Done");
   expect(screen.getByText(/at least 15 minutes/)).toBeOnTheScreen();
   await phone.pickTime(16, 45);
 
@@ -82,10 +88,10 @@ test("a 10-minute window is refused until it is long enough", async () => {
 });
 
 test("a schedule without a day is refused", async () => {
-  const phone = await openSchedule(buildSchedule({ days: createDayMask(1) }));
+  await openSchedule(buildSchedule({ days: createDayMask(1) }));
 
-  await fireEvent.press(screen.getByRole("checkbox", { name: "Monday" }));
-  await pressButton(phone, "Done");
+  await pressCheckbox("Monday");
+  await pressButton("Done");
 
   expect(screen.getByText("Choose at least one day.")).toBeOnTheScreen();
 });
@@ -94,8 +100,8 @@ test("discarding an edited schedule returns to the unchanged group", async () =>
   const phone = await openSchedule();
   await phone.pickTime(10, 0);
 
-  await pressButton(phone, "Cancel");
-  await pressButton(phone, "Discard");
+  await pressButton("Cancel");
+  await pressButton("Discard");
 
   expect(getButton("9:00 AM – 5:00 PM")).toBeOnTheScreen();
 });
@@ -103,9 +109,9 @@ test("discarding an edited schedule returns to the unchanged group", async () =>
 test("an edited schedule makes Cancel on its group ask first", async () => {
   const phone = await openSchedule();
   await phone.pickTime(10, 0);
-  await pressButton(phone, "Done");
+  await pressButton("Done");
 
-  await pressButton(phone, "Cancel");
+  await pressButton("Cancel");
 
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 });
@@ -113,8 +119,8 @@ test("an edited schedule makes Cancel on its group ask first", async () => {
 test("a deleted schedule is removed when its group is saved", async () => {
   const phone = await openSchedule();
 
-  await pressButton(phone, "Delete schedule");
-  await pressButton(phone, "Save");
+  await pressButton("Delete schedule");
+  await pressButton("Save");
 
   expect(phone.readStored("schedules")).toEqual([]);
 });
@@ -124,15 +130,15 @@ test("the switch of a schedule disables it", async () => {
     state: { blockGroups, schedules: [buildSchedule()] },
   });
 
-  await fireEvent.press(getSwitch("Every day · 9:00 AM – 5:00 PM"));
-  await pressButton(phone, "Save");
+  await pressSwitch("Every day · 9:00 AM – 5:00 PM");
+  await pressButton("Save");
 
   expect(phone.readStored("schedules")).toMatchObject([{ enabled: false }]);
 });
 
 test("a 17th schedule is refused, counting other groups and sleep blocks", async () => {
   const sleepBlock = { groupId: "games", bedtimeMin: 23 * 60, extraMin: 0 };
-  const phone = await openGroup({
+  await openGroup({
     state: {
       blockGroups: [buildGroup(), buildGroup({ id: "games", name: "Games" })],
       alarms: [buildAlarm({ sleepBlock })],
@@ -142,7 +148,7 @@ test("a 17th schedule is refused, counting other groups and sleep blocks", async
     },
   });
 
-  await pressButton(phone, "Add schedule");
+  await pressButton("Add schedule");
 
   expect(screen.getByText(/up to 16 schedules/)).toBeOnTheScreen();
 });

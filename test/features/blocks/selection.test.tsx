@@ -1,16 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildGroup } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
+import { getButton, pressButton } from "../../support/controls";
 import { SECOND_MS } from "../../support/time";
-import { chooseApps, getButton, openGroup, openNewGroup } from "./support";
+import { chooseApps, openGroup, openNewGroup } from "./support";
 
 const state = { blockGroups: [buildGroup()] };
 
 test("the picker opens with the stored selection", async () => {
   const phone = await openGroup({ state });
 
-  await pressButton(phone, /^Apps and websites/);
+  await pressButton(/^Apps and websites/);
 
   expect(phone.device.sheets.appPicker.request?.apps).toEqual([
     "Chatter",
@@ -21,7 +21,7 @@ test("the picker opens with the stored selection", async () => {
 test("a cancelled picker keeps the selection", async () => {
   const phone = await openGroup({ state });
 
-  await pressButton(phone, /^Apps and websites/);
+  await pressButton(/^Apps and websites/);
   await phone.pickApps(null);
 
   expect(getButton("Apps and websites, 2 chosen")).toBeOnTheScreen();
@@ -44,26 +44,26 @@ test("declined Screen Time access opens no picker", async () => {
     settings: { promptAnswer: "denied" },
   });
 
-  await pressButton(phone, /^Apps and websites/);
+  await pressButton(/^Apps and websites/);
 
   expect(phone.countCalls("screenTimeGate.pickSelection")).toBe(0);
   expect(screen.getByText(/without Screen Time access/)).toBeOnTheScreen();
 });
 
 test("a picker failure is shown", async () => {
-  const phone = await openNewGroup({
+  await openNewGroup({
     faults: { failingCalls: ["screenTimeGate.pickSelection"] },
   });
 
-  await pressButton(phone, /^Apps and websites/);
+  await pressButton(/^Apps and websites/);
 
   expect(screen.getByText(/couldn’t open the app list/)).toBeOnTheScreen();
 });
 
 test("an empty selection is refused and the name is kept", async () => {
-  const phone = await openNewGroup();
+  await openNewGroup();
 
-  await pressButton(phone, "Save");
+  await pressButton("Save");
 
   expect(screen.getByText(/Choose at least one app/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Games");
@@ -74,7 +74,7 @@ test("51 apps are refused with the limit", async () => {
   const apps = Array.from({ length: 51 }, (_, index) => `App ${index}`);
   await chooseApps(phone, apps);
 
-  await pressButton(phone, "Save");
+  await pressButton("Save");
 
   expect(screen.getByText(/iOS can block up to 50 apps/)).toBeOnTheScreen();
   expect(phone.readStored("blockGroups")).toEqual([]);
@@ -85,10 +85,10 @@ test("a save that iOS refuses is shown and can be repeated", async () => {
   await chooseApps(phone, ["Gem Drop"]);
   phone.faults.failingCalls = ["screenTimeGate.setBlockPlan"];
 
-  await pressButton(phone, "Save");
+  await pressButton("Save");
   expect(screen.getByText(/iOS didn’t accept this block/)).toBeOnTheScreen();
   phone.faults.failingCalls = [];
-  await pressButton(phone, "Save");
+  await pressButton("Save");
 
   expect(phone.readStored("blockGroups")).toMatchObject([{ name: "Games" }]);
 });

@@ -1,17 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { enterText, pressButton } from "../../support/controls";
 import type { PhoneOptions } from "../../support/createPhoneSeed";
 import { openTab } from "../../support/openTab";
-import { pressButton } from "../../support/pressButton";
 import { renderApp, type RenderedPhone } from "../../support/renderApp";
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
-}
-
-export function getSwitch(name: string | RegExp) {
-  return screen.getByRole("switch", { name });
-}
 
 export async function openBlocks(options: PhoneOptions = {}) {
   const phone = await renderApp(options);
@@ -29,12 +21,12 @@ export async function openGroup(options: PhoneOptions) {
 /** Opens the editor of a new group and names it "Games". */
 export async function openNewGroup(options: PhoneOptions = {}) {
   const phone = await openBlocks(options);
-  await pressButton(phone, "Add group");
-  await fireEvent.changeText(screen.getByLabelText("Name"), "Games");
+  await pressButton("Add group");
+  await enterText("Name", "Games");
   return phone;
 }
 
 export async function chooseApps(phone: RenderedPhone, apps: string[]) {
-  await pressButton(phone, /^Apps and websites/);
+  await pressButton(/^Apps and websites/);
   await phone.pickApps({ apps });
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildActiveSession,
@@ -8,41 +8,41 @@ import {
   hallDock,
   type StateOverrides,
 } from "../../support/builders";
+import { getButton, pressButton, pressRadio } from "../../support/controls";
 import { renderDocks, saveDockName } from "../../support/docksScreen";
-import { pressButton } from "../../support/pressButton";
 import { toEpochMs } from "../../support/time";
 
 async function renderHallDetails(state: StateOverrides = {}) {
   const phone = await renderDocks({ state });
-  await pressButton(phone, "Hall");
+  await pressButton("Hall");
   return phone;
 }
 
 test("a new name appears in the list", async () => {
-  const phone = await renderHallDetails();
+  await renderHallDetails();
 
-  await pressButton(phone, "Name, Hall");
-  await saveDockName(phone, "Kitchen");
-  await pressButton(phone, "Back");
+  await pressButton("Name, Hall");
+  await saveDockName("Kitchen");
+  await pressButton("Back");
 
-  expect(screen.getByRole("button", { name: "Kitchen" })).toBeOnTheScreen();
+  expect(getButton("Kitchen")).toBeOnTheScreen();
 });
 
 test("a 41-character name is refused at the field", async () => {
   const phone = await renderHallDetails();
 
-  await pressButton(phone, "Name, Hall");
-  await saveDockName(phone, "x".repeat(41));
+  await pressButton("Name, Hall");
+  await saveDockName("x".repeat(41));
 
   expect(screen.getByText("Use 40 characters or fewer.")).toBeOnTheScreen();
   expect(phone.readStored("docks")).toEqual([hallDock]);
 });
 
 test("cancelling the rename closes its prompt", async () => {
-  const phone = await renderHallDetails();
-  await pressButton(phone, "Name, Hall");
+  await renderHallDetails();
+  await pressButton("Name, Hall");
 
-  await pressButton(phone, "Cancel");
+  await pressButton("Cancel");
 
   expect(screen.queryByLabelText("Dock name")).toBeNull();
 });
@@ -54,9 +54,8 @@ test("a dock can block a group other than the default", async () => {
   ];
   const phone = await renderHallDetails({ blockGroups });
 
-  await pressButton(phone, "Blocks, Default group");
-  await fireEvent.press(screen.getByRole("radio", { name: "Games" }));
-  await phone.settle();
+  await pressButton("Blocks, Default group");
+  await pressRadio("Games");
 
   expect(phone.readStored("docks")).toMatchObject([{ groupId: "games" }]);
 });
@@ -64,7 +63,7 @@ test("a dock can block a group other than the default", async () => {
 test("scanning the dock unpairs it and returns to the list", async () => {
   const phone = await renderHallDetails();
 
-  await pressButton(phone, "Unpair dock");
+  await pressButton("Unpair dock");
   await phone.presentTag(hallDock.tagUid);
 
   expect(screen.getByText("No docks yet")).toBeOnTheScreen();
@@ -73,7 +72,7 @@ test("scanning the dock unpairs it and returns to the list", async () => {
 test("scanning another dock unpairs nothing", async () => {
   const phone = await renderHallDetails({ docks: [hallDock, deskDock] });
 
-  await pressButton(phone, "Unpair dock");
+  await pressButton("Unpair dock");
   await phone.presentTag(deskDock.tagUid);
 
   expect(
@@ -86,7 +85,7 @@ test("a failed write keeps the dock and says so", async () => {
   const phone = await renderHallDetails();
   phone.faults.unwritableKeys = ["docks"];
 
-  await pressButton(phone, "Unpair dock");
+  await pressButton("Unpair dock");
   await phone.presentTag(hallDock.tagUid);
 
   expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
@@ -106,7 +105,7 @@ test("the refusal names every dependent before any scan", async () => {
     activeState: { sessions: [timer] },
   });
 
-  await pressButton(phone, "Unpair dock");
+  await pressButton("Unpair dock");
 
   for (const name of [
     "Morning run",

@@ -1,20 +1,51 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildDock, hallDock } from "../../support/builders";
+import {
+  buildAlarm,
+  buildDock,
+  buildGroup,
+  deskDock,
+  hallDock,
+} from "../../support/builders";
+import { getButton, pressButton } from "../../support/controls";
 import { renderDocks, saveDockName } from "../../support/docksScreen";
-import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
 
 function getPairButton() {
-  return screen.getByRole("button", { name: "Pair new dock" });
+  return getButton("Pair new dock");
 }
 
 test("lists each dock with its pairing date", async () => {
   await renderDocks();
 
-  expect(screen.getByRole("button", { name: "Hall" })).toHaveTextContent(
-    /Paired Jan(uary)? 1, 2027/,
-  );
+  expect(getButton("Hall")).toHaveTextContent(/Paired Jan(uary)? 1, 2027/);
+});
+
+test("counts only the dock alarms that accept a dock", async () => {
+  const alarms = [
+    buildAlarm({ id: "any-dock" }),
+    buildAlarm({ id: "desk-only", acceptedDockIds: [deskDock.id] }),
+    buildAlarm({ id: "plain", requireDock: false }),
+  ];
+  await renderDocks({ state: { docks: [hallDock, deskDock], alarms } });
+
+  expect(getButton("Hall")).toHaveTextContent(/Ends 1 alarm/);
+  expect(getButton("Desk")).toHaveTextContent(/Ends 2 alarms/);
+});
+
+test.each([
+  [null, /Blocks Social/],
+  ["games", /Blocks Games/],
+])("a dock with groupId %p reads %p", async (groupId, expectedText) => {
+  const blockGroups = [
+    buildGroup(),
+    buildGroup({ id: "games", name: "Games" }),
+  ];
+  await renderDocks({
+    state: { docks: [{ ...hallDock, groupId }], blockGroups },
+  });
+
+  expect(getButton("Hall")).toHaveTextContent(expectedText);
 });
 
 test("explains docks while none is paired", async () => {
@@ -50,9 +81,9 @@ test("does not present unreadable docks as an empty list", async () => {
 });
 
 test("links to the help for a lost dock", async () => {
-  const phone = await renderDocks();
+  await renderDocks();
 
-  await pressButton(phone, "Lost a dock?");
+  await pressButton("Lost a dock?");
 
   expect(screen.getByRole("heading", { name: "Help" })).toBeOnTheScreen();
 });
@@ -60,7 +91,7 @@ test("links to the help for a lost dock", async () => {
 describe("opened to pair a dock", () => {
   async function renderPairing() {
     const phone = await renderApp({ state: { docks: [] } });
-    await pressButton(phone, /^Tap dock to block/);
+    await pressButton(/^Tap dock to block/);
     return phone;
   }
 
@@ -68,16 +99,15 @@ describe("opened to pair a dock", () => {
     const phone = await renderPairing();
 
     await phone.presentTag(hallDock.tagUid);
-    await saveDockName(phone, "Hall");
+    await saveDockName("Hall");
 
-    expect(screen.getByRole("button", { name: "Settings" })).toBeOnTheScreen();
+    expect(getButton("Settings")).toBeOnTheScreen();
   });
 
   test("starts the scan only once", async () => {
     const phone = await renderPairing();
 
     await phone.failScan("cancelled");
-    await pressButton(phone, "Cancel");
 
     expect(phone.countCalls("dockReader.scan")).toBe(1);
   });

@@ -7,7 +7,7 @@ import {
   deskDock,
   hallDock,
 } from "../../support/builders";
-import { pressButton } from "../../support/controls";
+import { getButton, pressButton } from "../../support/controls";
 import {
   renderDocks,
   saveDockName,
@@ -51,7 +51,7 @@ test("cancelling the scan ends the pairing without an error", async () => {
 
   await phone.failScan("cancelled");
 
-  expect(screen.getByRole("button", { name: "Pair new dock" })).toBeEnabled();
+  expect(getButton("Pair new dock")).toBeEnabled();
   expect(screen.queryByText("No tag was read")).toBeNull();
 });
 

@@ -8,10 +8,11 @@ import {
   deskDock,
   hallDock,
 } from "../../support/builders";
+import { getButton, pressButton } from "../../support/controls";
 import type { PhoneOptions } from "../../support/createPhoneSeed";
 import { renderApp } from "../../support/renderApp";
-import { toEpochMs } from "../../support/time";
-import { DOCK_BUTTON, pressButton } from "./support";
+import { SECOND_MS, toEpochMs } from "../../support/time";
+import { DOCK_BUTTON } from "./support";
 
 const blockGroups = [buildGroup(), buildGroup({ id: "games", name: "Games" })];
 const socialSession = buildActiveSession();
@@ -90,10 +91,9 @@ test.each<[string, PhoneOptions]>([
 });
 
 test("without a dock the button starts pairing", async () => {
-  const phone = await renderApp({ state: { docks: [] } });
+  await renderApp({ state: { docks: [] } });
   expect(screen.getByText("Pair a dock to start")).toBeOnTheScreen();
   await pressButton(DOCK_BUTTON);
-  await phone.settle();
   expect(screen.getByRole("heading", { name: "Docks" })).toBeOnTheScreen();
 });
 
@@ -112,20 +112,18 @@ test("a group that lost its apps opens in the group editor", async () => {
 });
 
 test("without Screen Time access the button requests it", async () => {
-  const phone = await renderApp({
+  await renderApp({
     state: { blockGroups },
     permissions: { screenTime: "notDetermined" },
   });
   await pressButton(DOCK_BUTTON);
-  await phone.settle();
   expect(screen.getByText("Blocks Social · 2 apps")).toBeOnTheScreen();
 });
 
 test("the button is busy while it scans", async () => {
-  const phone = await renderApp({ state: { blockGroups } });
+  await renderApp({ state: { blockGroups } });
   await pressButton(DOCK_BUTTON);
-  await phone.settle();
-  expect(screen.getByRole("button", { name: DOCK_BUTTON })).toBeBusy();
+  expect(getButton(DOCK_BUTTON)).toBeBusy();
 });
 
 test("a scan ends every active block", async () => {
@@ -146,4 +144,29 @@ test("an unknown tag blocks nothing", async () => {
     screen.getByText("Not an accepted dock — try again"),
   ).toBeOnTheScreen();
   expect(phone.isAppShielded("Chatter")).toBe(false);
+});
+
+describe("the check mark", () => {
+  const queryCheckMark = () =>
+    screen.queryByTestId("dock-check", { includeHiddenElements: true });
+
+  test("appears after a successful scan", async () => {
+    const phone = await renderApp({ state: { blockGroups } });
+    await phone.scanDock(hallDock, DOCK_BUTTON);
+    expect(queryCheckMark()).not.toBeNull();
+  });
+
+  test("disappears by itself", async () => {
+    const phone = await renderApp({ state: { blockGroups } });
+    await phone.scanDock(hallDock, DOCK_BUTTON);
+    await phone.advanceBy(4 * SECOND_MS);
+    expect(queryCheckMark()).toBeNull();
+  });
+
+  test("does not appear after a rejected scan", async () => {
+    const phone = await renderApp({ state: { blockGroups } });
+    await phone.scanDock(deskDock, DOCK_BUTTON);
+    await pressButton("Cancel");
+    expect(queryCheckMark()).toBeNull();
+  });
 });

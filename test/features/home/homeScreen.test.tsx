@@ -5,9 +5,9 @@ import {
   buildAlarm,
   buildGroup,
 } from "../../support/builders";
+import { pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 import { SECOND_MS } from "../../support/time";
-import { pressButton } from "./support";
 
 test.each([
   ["03:59", "Good evening"],
@@ -58,6 +58,19 @@ test("unreadable alarms show the storage banner instead of the empty state", asy
 test("the shortcut opens the focus timer", async () => {
   await renderApp();
   await pressButton(/^Focus timer/);
+  expect(
+    screen.getByRole("heading", { name: "Focus timer" }),
+  ).toBeOnTheScreen();
+});
+
+test("the focus timer stays reachable during a block", async () => {
+  await renderApp({
+    state: {
+      blockGroups: [buildGroup()],
+      activeState: { sessions: [buildActiveSession()] },
+    },
+  });
+  await pressButton("Focus timer");
   expect(
     screen.getByRole("heading", { name: "Focus timer" }),
   ).toBeOnTheScreen();

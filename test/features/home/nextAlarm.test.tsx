@@ -6,9 +6,9 @@ import {
   deskDock,
   hallDock,
 } from "../../support/builders";
+import { getButton, pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 import { MINUTE_MS, SECOND_MS } from "../../support/time";
-import { pressButton } from "./support";
 
 const state = { alarms: [buildAlarm()] };
 
@@ -77,16 +77,14 @@ describe("Test alarm", () => {
   test("does not ring after it is cancelled", async () => {
     const phone = await renderApp({ state });
     await pressButton("Test alarm");
-    await phone.settle();
     await pressButton("Cancel test");
     await phone.advanceBy(2 * MINUTE_MS);
     expect(phone.isAudible()).toBe(false);
   });
 
   test("is refused just before a real alarm", async () => {
-    const phone = await renderApp({ now: "05:58", state });
+    await renderApp({ now: "05:58", state });
     await pressButton("Test alarm");
-    await phone.settle();
     expect(screen.getByText(/A real alarm is about to ring/)).toBeOnTheScreen();
   });
 });
@@ -96,9 +94,7 @@ describe("Already up", () => {
     const phone = await renderApp({ now: "03:59", state });
     expect(screen.queryByRole("button", { name: "Already up" })).toBeNull();
     await phone.advanceBy(MINUTE_MS);
-    expect(
-      screen.getByRole("button", { name: "Already up" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Already up")).toBeOnTheScreen();
   });
 
   test("confirms the dismissal of a one-time alarm, whose card is gone", async () => {
@@ -133,7 +129,6 @@ describe("Already up", () => {
     });
     await phone.scanDock(deskDock, "Already up");
     await pressButton("Cancel");
-    await phone.settle();
     expect(screen.getByText("Today · Morning run")).toBeOnTheScreen();
   });
 });

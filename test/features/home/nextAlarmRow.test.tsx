@@ -6,9 +6,9 @@ import {
   buildGroup,
   hallDock,
 } from "../../support/builders";
+import { pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 import { toEpochMs } from "../../support/time";
-import { pressButton } from "./support";
 
 const state = {
   alarms: [buildAlarm()],
@@ -32,10 +32,9 @@ test("the row names a readiness problem", async () => {
 });
 
 test("the row shows the countdown of a test alarm", async () => {
-  const phone = await renderApp({ state });
+  await renderApp({ state });
   await pressButton(/^6:00 AM today/);
   await pressButton("Test alarm");
-  await phone.settle();
   await pressButton("Close");
   expect(screen.getByText("Test rings in 1:00")).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildAlarm } from "../../support/builders";
+import { pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
-import { pressButton } from "./support";
 
 const state = { alarms: [buildAlarm()] };
 const READY_TEXT = "Ready to ring, even on silent";
@@ -16,13 +16,12 @@ test.each([
   ["notifications", "May not ring: notifications are off"],
   ["systemAlarms", "Won’t ring on silent"],
 ])("missing %s permission links to its prompt", async (name, problem) => {
-  const phone = await renderApp({
+  await renderApp({
     state,
     permissions: { [name]: "notDetermined" },
     settings: { areCriticalAlertsAllowed: false },
   });
   await pressButton(`Fix: ${problem}`);
-  await phone.settle();
   expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
 });
 
@@ -33,7 +32,6 @@ test("an alarm that iOS refused links to a new attempt", async () => {
   });
   phone.faults.failingCalls = [];
   await pressButton("Fix: May not ring: iOS hasn’t set it");
-  await phone.settle();
   expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
 });
 
@@ -46,6 +44,5 @@ test("a pending sync shows a check in progress instead of a failure", async () =
     .spyOn(phone.dependencies!.systemAlarmScheduler, "getScheduledAlarms")
     .mockReturnValue(new Promise(() => {}));
   await pressButton(/^Fix/);
-  await phone.settle();
   expect(screen.getByText("Checking with iOS…")).toBeOnTheScreen();
 });

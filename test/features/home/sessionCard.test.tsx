@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ActiveSession } from "../../../src/models/Session";
 import {
@@ -7,9 +7,9 @@ import {
   buildSchedule,
   hallDock,
 } from "../../support/builders";
+import { pressButton, pressRadio } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 import { MINUTE_MS, SECOND_MS, toEpochMs } from "../../support/time";
-import { pressButton } from "./support";
 
 function buildBlockState(
   session: Partial<ActiveSession> = {},
@@ -53,7 +53,6 @@ describe("block", () => {
       state: buildBlockState({}, buildGroup({ requireDockToUnlock: false })),
     });
     await pressButton("Stop");
-    await phone.settle();
     expect(phone.isAppShielded("Chatter")).toBe(false);
   });
 
@@ -88,7 +87,7 @@ describe("pause", () => {
   test("a scan pauses the block for the chosen length", async () => {
     const phone = await renderApp({ state: buildBlockState() });
     await pressButton("Pause");
-    await fireEvent.press(screen.getByRole("radio", { name: "15 min" }));
+    await pressRadio("15 min");
     await phone.scanDock(hallDock);
     expect(screen.getByText("Social is paused")).toBeOnTheScreen();
     expect(screen.getByText("15:00 left")).toBeOnTheScreen();
@@ -104,7 +103,6 @@ describe("pause", () => {
   test("Resume shields the apps again", async () => {
     const phone = await renderApp({ state: buildBlockState({ pauses }) });
     await pressButton("Resume block");
-    await phone.settle();
     expect(phone.isAppShielded("Chatter")).toBe(true);
   });
 

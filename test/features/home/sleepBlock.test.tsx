@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildAlarm, buildGroup, hallDock } from "../../support/builders";
+import { pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 import { toEpochMs } from "../../support/time";
-import { pressButton } from "./support";
 
 function renderSleepBlock(now: string, extraMin: number) {
   return renderApp({

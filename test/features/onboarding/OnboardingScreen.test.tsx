@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { hallDock } from "../../support/builders";
-import { completeOnboarding, pressButtons } from "../../support/onboarding";
+import { pressButtons } from "../../support/controls";
+import { completeOnboarding } from "../../support/onboarding";
 import { renderApp } from "../../support/renderApp";
 
 const NEXT_BUTTON_NAMES = [
@@ -16,7 +17,7 @@ const NEXT_BUTTON_NAMES = [
 /** Skips every permission before the step. `stepNumber` starts at 1. */
 async function openStep(stepNumber, options = {}) {
   const phone = await renderApp({ isFreshInstall: true, ...options });
-  await pressButtons(phone, ...NEXT_BUTTON_NAMES.slice(0, stepNumber - 1));
+  await pressButtons(...NEXT_BUTTON_NAMES.slice(0, stepNumber - 1));
   return phone;
 }
 
@@ -28,9 +29,9 @@ test("a fresh install starts at the first step, without Back", async () => {
 });
 
 test("Back returns to the previous step", async () => {
-  const phone = await openStep(3);
+  await openStep(3);
 
-  await pressButtons(phone, "Back");
+  await pressButtons("Back");
 
   expect(screen.getByLabelText("Step 2 of 7")).toBeOnTheScreen();
 });
@@ -75,11 +76,11 @@ test("a permission that is already granted says so and offers no skip", async ()
 });
 
 test("a refused permission says so and does not block the next step", async () => {
-  const phone = await openStep(3, { settings: { promptAnswer: "denied" } });
+  await openStep(3, { settings: { promptAnswer: "denied" } });
 
-  await pressButtons(phone, "Allow notifications");
+  await pressButtons("Allow notifications");
   expect(screen.getByText("Notifications aren’t allowed")).toBeOnTheScreen();
-  await pressButtons(phone, "Continue");
+  await pressButtons("Continue");
 
   expect(screen.getByLabelText("Step 4 of 7")).toBeOnTheScreen();
 });
@@ -87,7 +88,7 @@ test("a refused permission says so and does not block the next step", async () =
 test("a refused permission can be granted in iOS Settings", async () => {
   const phone = await openStep(3, { permissions: { notifications: "denied" } });
 
-  await pressButtons(phone, "Open Settings");
+  await pressButtons("Open Settings");
   await phone.setPermission("notifications", "granted");
   await phone.openApp();
 
@@ -95,28 +96,28 @@ test("a refused permission can be granted in iOS Settings", async () => {
 });
 
 test("a permission request that fails can still be skipped", async () => {
-  const phone = await openStep(5, {
+  await openStep(5, {
     faults: { failingCalls: ["screenTimeGate.requestAuthorization"] },
   });
 
-  await pressButtons(phone, "Allow Screen Time", "Not now");
+  await pressButtons("Allow Screen Time", "Not now");
 
   expect(screen.getByLabelText("Step 6 of 7")).toBeOnTheScreen();
 });
 
 test("skipping dock reading leads to Home", async () => {
-  const phone = await openStep(6);
+  await openStep(6);
 
-  await pressButtons(phone, "Not now");
+  await pressButtons("Not now");
 
   expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
 });
 
 test("a phone without NFC is told so and gets no pairing offer", async () => {
-  const phone = await openStep(6, { settings: { isNfcSupported: false } });
+  await openStep(6, { settings: { isNfcSupported: false } });
   expect(screen.getByText("This iPhone can’t read docks")).toBeOnTheScreen();
 
-  await pressButtons(phone, "Get started");
+  await pressButtons("Get started");
 
   expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
 });
@@ -134,11 +135,11 @@ test("the last step pairs a dock", async () => {
 test("a failed write is reported and can be retried", async () => {
   const phone = await openStep(7);
   phone.faults.unwritableKeys = ["settings"];
-  await pressButtons(phone, "Not now");
+  await pressButtons("Not now");
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
 
   phone.faults.unwritableKeys = [];
-  await pressButtons(phone, "OK", "Not now");
+  await pressButtons("OK", "Not now");
 
   expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { completeOnboarding, pressButtons } from "../../support/onboarding";
+import { pressButtons } from "../../support/controls";
+import { completeOnboarding } from "../../support/onboarding";
 import { openTab } from "../../support/openTab";
 import { renderApp } from "../../support/renderApp";
 import { MINUTE_MS } from "../../support/time";
@@ -20,7 +21,7 @@ async function skipPermission(name) {
 async function addAlarm(phone) {
   phone.settings.promptAnswer = "denied";
   await openTab("Alarms");
-  await pressButtons(phone, "Add alarm", "Save");
+  await pressButtons("Add alarm", "Save");
 }
 
 test.each(BANNERS)(
@@ -53,7 +54,7 @@ test("a skipped permission's banner leads to the system prompt", async () => {
   const phone = await skipPermission("notifications");
   await openTab("Alarms");
 
-  await pressButtons(phone, "Allow");
+  await pressButtons("Allow");
 
   expect(phone.state.permissions.notifications).toBe("granted");
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
+import { getButton } from "../../support/controls";
 import {
   getHoldButton,
   holdButton,
@@ -94,7 +95,7 @@ test("the keyboard does not interrupt the hold", async () => {
 
 describe("with assistive technology", () => {
   function getCancelButton() {
-    return screen.getByRole("button", { name: "Cancel countdown" });
+    return getButton("Cancel countdown");
   }
 
   test.each(["accessibilityTap", "accessibilityAction"])(

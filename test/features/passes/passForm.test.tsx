@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildPassUse, type StateOverrides } from "../../support/builders";
+import { getButton, pressButton } from "../../support/controls";
 import {
   getHoldButton,
   holdButton,
   openPassConfirm,
   typeReason,
 } from "../../support/passScreen";
-import { pressButton } from "../../support/pressButton";
 import { renderRingingApp } from "../../support/ringingScreen";
 import { toEpochMs } from "../../support/time";
 
@@ -74,18 +74,18 @@ test("typing is an interaction at most every five seconds", async () => {
 });
 
 test("Back returns to Ringing", async () => {
-  const phone = await renderPassConfirm();
+  await renderPassConfirm();
 
-  await pressButton(phone, "Back");
+  await pressButton("Back");
 
-  expect(screen.getByRole("button", { name: "Scan dock" })).toBeOnTheScreen();
+  expect(getButton("Scan dock")).toBeOnTheScreen();
 });
 
 test("Back asks before it discards a typed reason", async () => {
-  const phone = await renderPassConfirm();
+  await renderPassConfirm();
   await typeReason("Away");
 
-  await pressButton(phone, "Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 });

@@ -8,12 +8,12 @@ import {
   buildSchedule,
   type StateOverrides,
 } from "../../support/builders";
+import { getButton, pressButton } from "../../support/controls";
 import {
   holdButton,
   openPassConfirm,
   typeReason,
 } from "../../support/passScreen";
-import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
 import { toEpochMs } from "../../support/time";
 
@@ -58,7 +58,7 @@ test("a pass unshields a block and returns to the caller", async () => {
   await holdButton(phone);
 
   expect(phone.isAppShielded("Chatter")).toBe(false);
-  expect(screen.getByRole("button", { name: "Settings" })).toBeOnTheScreen();
+  expect(getButton("Settings")).toBeOnTheScreen();
 });
 
 test("a pass ends a timer", async () => {
@@ -106,12 +106,12 @@ test("an alarm that covers the screen resets the hold for a block", async () => 
 });
 
 test("without a pass, a block links to the help for a lost dock", async () => {
-  const phone = await renderPassConfirm({
+  await renderPassConfirm({
     ...tapBlockState,
     settings: { passAllowance: 0 },
   });
 
-  await pressButton(phone, "Lost a dock?");
+  await pressButton("Lost a dock?");
 
   expect(screen.getByRole("heading", { name: "Help" })).toBeOnTheScreen();
 });

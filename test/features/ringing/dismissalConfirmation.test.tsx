@@ -7,7 +7,7 @@ import {
   buildOccurrence,
   hallDock,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
+import { getButton, pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 import { hallAlarm, renderRingingApp } from "../../support/ringingScreen";
 import { SECOND_MS } from "../../support/time";
@@ -44,9 +44,9 @@ test("a tap leads to Home after a launch into Ringing", async () => {
   const phone = await renderApp({ now: "06:00", state: { activeState } });
   await phone.scanDock(hallDock);
 
-  await pressButton(phone, /Tap to continue/);
+  await pressButton(/Tap to continue/);
 
-  expect(screen.getByRole("button", { name: "Settings" })).toBeOnTheScreen();
+  expect(getButton("Settings")).toBeOnTheScreen();
 });
 
 test("a new alarm replaces it for good", async () => {
@@ -56,7 +56,7 @@ test("a new alarm replaces it for good", async () => {
   await phone.scanDock(hallDock);
 
   await phone.advanceTo("06:01");
-  await pressButton(phone, "Stop");
+  await pressButton("Stop");
 
   expect(screen.queryByText("You’re up")).toBeNull();
 });

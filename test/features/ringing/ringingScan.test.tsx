@@ -1,7 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildAlarm, deskDock, hallDock } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
+import { getButton, pressButton } from "../../support/controls";
 import type { RenderedPhone } from "../../support/renderApp";
 import {
   hallAlarm,
@@ -20,7 +20,7 @@ test.each(["cancelled", "timeout", "unreadable"] as const)(
   async (failure) => {
     const phone = await renderRingingApp();
 
-    await pressButton(phone, "Scan dock");
+    await pressButton("Scan dock");
     await phone.failScan(failure);
 
     expect(screen.getByRole("alert")).toHaveTextContent(SCAN_ERROR);
@@ -29,12 +29,9 @@ test.each(["cancelled", "timeout", "unreadable"] as const)(
 );
 
 test("an unsupported reader adds its cause to the error", async () => {
-  const phone = await renderRingingApp(
-    {},
-    { settings: { isNfcSupported: false } },
-  );
+  await renderRingingApp({}, { settings: { isNfcSupported: false } });
 
-  await pressButton(phone, "Scan dock");
+  await pressButton("Scan dock");
 
   expect(screen.getByText(SCAN_ERROR)).toBeOnTheScreen();
   expect(
@@ -46,14 +43,14 @@ test("the next scan clears the error", async () => {
   const phone = await renderRingingApp();
   await phone.scanDock(deskDock);
 
-  await pressButton(phone, "Scan dock");
+  await pressButton("Scan dock");
 
   expect(screen.queryByText(SCAN_ERROR)).toBeNull();
 });
 
 test("a double tap starts one scan", async () => {
   const phone = await renderRingingApp();
-  const button = screen.getByRole("button", { name: "Scan dock" });
+  const button = getButton("Scan dock");
 
   await userEvent.press(button);
   await userEvent.press(button);
@@ -65,14 +62,14 @@ test("the start of a scan is an interaction", async () => {
   const phone = await renderRingingApp();
   await phone.advanceTo("06:10");
 
-  await pressButton(phone, "Scan dock");
+  await pressButton("Scan dock");
 
   expect(getLastInteractionAt(phone)).toBe(toEpochMs("06:10"));
 });
 
 test("the failure of a scan is an interaction", async () => {
   const phone = await renderRingingApp();
-  await pressButton(phone, "Scan dock");
+  await pressButton("Scan dock");
 
   await phone.advanceTo("06:01");
 

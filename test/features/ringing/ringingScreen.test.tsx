@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildAlarm,
@@ -7,7 +7,7 @@ import {
   deskDock,
   hallDock,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
+import { enterText, getButton, pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 import {
   hallAlarm,
@@ -56,10 +56,10 @@ test("a plain alarm offers Stop instead of a scan", async () => {
 test("Stop ends a plain alarm and uncovers Home", async () => {
   const phone = await renderRingingApp({ alarms: [plainAlarm] });
 
-  await pressButton(phone, "Stop");
+  await pressButton("Stop");
 
   expect(phone.readStored("wakeEvents")).toMatchObject([{ method: "stop" }]);
-  expect(screen.getByRole("button", { name: "Settings" })).toBeOnTheScreen();
+  expect(getButton("Settings")).toBeOnTheScreen();
 });
 
 test("a plain alarm has no Stop while a dock alarm rings with it", async () => {
@@ -122,13 +122,13 @@ test("a half-filled form survives an alarm", async () => {
     state: { alarms: [plainAlarm] },
   });
   for (const name of ["Settings", /^Docks/, "Hall", /^Name/]) {
-    await pressButton(phone, name);
+    await pressButton(name);
   }
-  await fireEvent.changeText(screen.getByLabelText("Dock name"), "Front ha");
+  await enterText("Dock name", "Front ha");
 
   await phone.advanceTo("06:00");
   expect(screen.queryByLabelText("Dock name")).toBeNull();
-  await pressButton(phone, "Stop");
+  await pressButton("Stop");
 
   expect(screen.getByLabelText("Dock name")).toHaveDisplayValue("Front ha");
 });

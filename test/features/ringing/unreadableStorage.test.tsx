@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { hallDock } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
+import { getButton, pressButton } from "../../support/controls";
 import { renderRingingApp, SCAN_ERROR } from "../../support/ringingScreen";
 
 const BANNER_TITLE = "Some saved data can’t be read";
@@ -37,7 +37,7 @@ test("a successful retry removes the banner and lets the dock end the alarm", as
   const { phone, validDocks } = await renderWithCorruptDocks();
   phone.storage.entries.docks = validDocks;
 
-  await pressButton(phone, "Try again");
+  await pressButton("Try again");
   expect(screen.queryByText(BANNER_TITLE)).toBeNull();
   await phone.scanDock(hallDock);
 
@@ -48,16 +48,16 @@ test("Start over appears only after a retry has failed", async () => {
   const { phone } = await renderWithCorruptDocks();
   expect(screen.queryByText("Start over")).toBeNull();
 
-  await pressButton(phone, "Try again");
+  await pressButton("Try again");
 
-  expect(screen.getByRole("button", { name: "Start over" })).toBeOnTheScreen();
+  expect(getButton("Start over")).toBeOnTheScreen();
 });
 
 describe("after Start over", () => {
   async function renderAfterReset() {
     const { phone } = await renderWithCorruptDocks();
-    await pressButton(phone, "Try again");
-    await pressButton(phone, "Start over");
+    await pressButton("Try again");
+    await pressButton("Start over");
     await fireEvent.press(
       screen.getAllByRole("button", { name: "Start over" }).at(-1)!,
     );
@@ -75,7 +75,7 @@ describe("after Start over", () => {
   test("the alarm can be stopped, because no dock is left", async () => {
     const phone = await renderAfterReset();
 
-    await pressButton(phone, "Stop");
+    await pressButton("Stop");
 
     expect(phone.isAudible()).toBe(false);
   });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButtons } from "../../support/onboarding";
+import { pressButtons } from "../../support/controls";
 import { openSettings } from "./openSettings";
 
 const LOST_DOCK_TITLE = "What if I lose my dock?";
@@ -12,16 +12,16 @@ test.each([
   ["Why does a dock alarm show Stop?", /Then it rings again/],
   ["What can’t Daydock prevent?", /while your iPhone is off/],
 ])("%s expands to its answer", async (title, expectedText) => {
-  const phone = await openSettings({}, "Help");
+  await openSettings({}, "Help");
   expect(screen.queryByText(expectedText)).toBeNull();
 
-  await pressButtons(phone, title);
+  await pressButtons(title);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test("the link from Docks shows the lost dock topic first and expanded", async () => {
-  await openSettings({}, "Docks", "Lost a dock?");
+  await openSettings({}, /^Docks/, "Lost a dock?");
 
   const [firstTopic] = screen.getAllByRole("button", { name: /\?$/ });
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButtons } from "../../support/onboarding";
+import { pressButtons } from "../../support/controls";
 import { openSettings } from "./openSettings";
 
 const PERMISSIONS = [
@@ -10,13 +10,13 @@ const PERMISSIONS = [
 ];
 
 test.each(PERMISSIONS)("Allow requests %s", async (name, title) => {
-  const phone = await openSettings(
+  await openSettings(
     { permissions: { [name]: "notDetermined" } },
     "Permissions",
   );
   expect(screen.getByLabelText(`${title}, Not set up`)).toBeOnTheScreen();
 
-  await pressButtons(phone, `Allow: ${title}`);
+  await pressButtons(`Allow: ${title}`);
 
   expect(screen.getByLabelText(`${title}, Allowed`)).toBeOnTheScreen();
 });

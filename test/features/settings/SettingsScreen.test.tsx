@@ -1,14 +1,14 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { darkColors, lightColors } from "../../../src/ui/theme/colors";
 import { buildGroup } from "../../support/builders";
-import { pressButtons } from "../../support/onboarding";
+import { getButton, pressButtons, pressRadio } from "../../support/controls";
 import { openSettings } from "./openSettings";
 
 test.each(["Docks", "Sounds", "Permissions", "Help", "About"])(
   "the %s row opens its screen",
   async (name) => {
-    await openSettings({}, name);
+    await openSettings({}, new RegExp(`^${name}`));
 
     expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
   },
@@ -37,7 +37,7 @@ test("choosing a default group saves it", async () => {
     "Default group, Social",
   );
 
-  await userEvent.press(screen.getByRole("radio", { name: "Games" }));
+  await pressRadio("Games");
 
   expect(phone.readStored("settings").defaultGroupId).toBe("games");
 });
@@ -45,16 +45,16 @@ test("choosing a default group saves it", async () => {
 test("without a group, the default group row opens the group editor", async () => {
   await openSettings({}, "Default group, Create one");
 
-  expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
+  expect(getButton("Save")).toBeOnTheScreen();
 });
 
 test.each([
   ["Dark", "light", darkColors],
   ["Light", "dark", lightColors],
 ])("the %s appearance changes the theme", async (name, appearance, colors) => {
-  await openSettings({ state: { settings: { appearance } } });
+  await openSettings({ state: { settings: { appearance } } }, /^Appearance/);
 
-  await userEvent.press(screen.getByRole("radio", { name }));
+  await pressRadio(name);
 
   expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({
     color: colors.onSurface,
@@ -62,25 +62,25 @@ test.each([
 });
 
 test("the appearance persists across a relaunch", async () => {
-  const phone = await openSettings();
-  await userEvent.press(screen.getByRole("radio", { name: "Dark" }));
+  const phone = await openSettings({}, /^Appearance/);
+  await pressRadio("Dark");
 
   await phone.closeApp();
   await phone.openApp();
-  await pressButtons(phone, "Settings");
+  await pressButtons("Settings");
 
-  expect(screen.getByRole("radio", { name: "Dark" })).toBeChecked();
+  expect(getButton("Appearance, Dark")).toBeOnTheScreen();
 });
 
 test("a failed write is reported and keeps the previous value", async () => {
-  const phone = await openSettings();
+  const phone = await openSettings({}, /^Appearance/);
   phone.faults.unwritableKeys = ["settings"];
 
-  await userEvent.press(screen.getByRole("radio", { name: "Dark" }));
+  await pressRadio("Dark");
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
-  await pressButtons(phone, "OK");
+  await pressButtons("OK");
 
-  expect(screen.getByRole("radio", { name: "System" })).toBeChecked();
+  expect(getButton("Appearance, System")).toBeOnTheScreen();
 });
 
 test("unreadable settings show the storage banner", async () => {

@@ -1,7 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildAlarm, deskDock, hallDock } from "../../support/builders";
+import { getButton, pressRadio } from "../../support/controls";
 import { openSettings } from "./openSettings";
+
+const ROW_NAME = /^Lock before ringing/;
 
 const lockedState = {
   docks: [hallDock, deskDock],
@@ -9,14 +12,10 @@ const lockedState = {
   settings: { editLock: 60 },
 };
 
-function selectOption(name) {
-  return userEvent.press(screen.getByRole("radio", { name }));
-}
-
 test("the edit lock is off by default", async () => {
   await openSettings();
 
-  expect(screen.getByRole("radio", { name: "Off" })).toBeChecked();
+  expect(getButton("Lock before ringing, Off")).toBeOnTheScreen();
 });
 
 test.each([
@@ -24,9 +23,9 @@ test.each([
   ["1 hour", 60],
   ["8 hours", 480],
 ])("the option %s saves %d minutes", async (name, expectedMinutes) => {
-  const phone = await openSettings();
+  const phone = await openSettings({}, ROW_NAME);
 
-  await selectOption(name);
+  await pressRadio(name);
 
   expect(phone.readStored("settings").editLock).toBe(expectedMinutes);
 });
@@ -34,23 +33,23 @@ test.each([
 test("without a dock the edit lock is disabled and shows the pairing hint", async () => {
   await openSettings({ state: { docks: [] } });
 
-  expect(screen.getByRole("radio", { name: "1 hour" })).toBeDisabled();
+  expect(getButton(ROW_NAME)).toBeDisabled();
   expect(screen.getByText("Pair a dock to use this")).toBeOnTheScreen();
 });
 
 test("an active edit lock turns off after a scan of an accepted dock", async () => {
-  const phone = await openSettings({ state: lockedState });
+  const phone = await openSettings({ state: lockedState }, ROW_NAME);
 
-  await selectOption("Off");
+  await pressRadio("Off");
   await phone.scanDock(hallDock);
 
   expect(phone.readStored("settings").editLock).toBe(0);
 });
 
 test("an active edit lock stays on after a scan of another dock", async () => {
-  const phone = await openSettings({ state: lockedState });
+  const phone = await openSettings({ state: lockedState }, ROW_NAME);
 
-  await selectOption("Off");
+  await pressRadio("Off");
   await phone.scanDock(deskDock);
 
   expect(phone.readStored("settings").editLock).toBe(60);

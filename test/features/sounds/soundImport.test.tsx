@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { MAX_IMPORTED_SOUND_COUNT } from "../../../src/models/Sound";
 import { buildFile, buildSound } from "../../support/builders";
-import { pressButton } from "../alarms/support";
+import { getButton, pressButton } from "../../support/controls";
 import { importFile, listSoundFiles, openSoundLibrary } from "./support";
 
 test("an imported sound replaces the empty state", async () => {
@@ -11,7 +11,7 @@ test("an imported sound replaces the empty state", async () => {
 
   await importFile(phone, buildFile());
 
-  expect(screen.getByRole("button", { name: "Play Birds" })).toBeOnTheScreen();
+  expect(getButton("Play Birds")).toBeOnTheScreen();
   expect(screen.queryByText("Wake to your own sound")).toBeNull();
 });
 
@@ -48,12 +48,11 @@ test.each([
 });
 
 test("a picker failure is reported as an unreadable file", async () => {
-  const phone = await openSoundLibrary({
+  await openSoundLibrary({
     faults: { failingCalls: ["soundFileStore.pickFile"] },
   });
 
   await pressButton("Import a sound");
-  await phone.settle();
 
   expect(screen.getByText(/can’t be read as audio/)).toBeOnTheScreen();
 });
@@ -65,7 +64,6 @@ test("the 31st sound is refused before the picker opens", async () => {
   const phone = await openSoundLibrary({ state: { sounds } });
 
   await pressButton("Import a sound");
-  await phone.settle();
 
   expect(screen.getByText(/up to 30 sounds of your own/)).toBeOnTheScreen();
   expect(phone.countCalls("soundFileStore.pickFile")).toBe(0);

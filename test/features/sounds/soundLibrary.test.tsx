@@ -1,14 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildAlarm, buildSound } from "../../support/builders";
-import { pressButton } from "../alarms/support";
+import { enterText, getButton, pressButton } from "../../support/controls";
 import { listSoundFiles, openSoundLibrary } from "./support";
 
 const state = { sounds: [buildSound()] };
 
 async function submitName(name: string) {
   await pressButton("Rename Birds");
-  await fireEvent.changeText(screen.getByLabelText("Name"), name);
+  await enterText("Name", name);
   await pressButton("Save");
 }
 
@@ -23,7 +23,7 @@ test("a sound can be renamed", async () => {
   await submitName("Garden");
   await phone.settle();
 
-  expect(screen.getByRole("button", { name: "Play Garden" })).toBeOnTheScreen();
+  expect(getButton("Play Garden")).toBeOnTheScreen();
 });
 
 test.each([
@@ -71,7 +71,7 @@ test("cancelling the confirmation keeps the sound", async () => {
 
   await pressButton("Cancel");
 
-  expect(screen.getByRole("button", { name: "Play Birds" })).toBeOnTheScreen();
+  expect(getButton("Play Birds")).toBeOnTheScreen();
 });
 
 test("a deletion whose write fails keeps the files", async () => {

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildSound } from "../../support/builders";
+import { getButton, pressButton } from "../../support/controls";
 import { SECOND_MS } from "../../support/time";
-import { pressButton, withAlarm } from "../alarms/support";
+import { withAlarm } from "../alarms/support";
 import { openSoundLibrary } from "./support";
 
 const beforeAlarm = withAlarm({ requireDock: false }, { now: "05:59:58" });
@@ -23,18 +24,17 @@ test("a row offers Play again when its sound has ended", async () => {
 
   await phone.advanceBy(8 * SECOND_MS);
 
-  expect(screen.getByRole("button", { name: "Play Pulse" })).toBeOnTheScreen();
+  expect(getButton("Play Pulse")).toBeOnTheScreen();
 });
 
 test("a file that fails to play says so", async () => {
   const sound = buildSound();
-  const phone = await openSoundLibrary({
+  await openSoundLibrary({
     state: { sounds: [sound] },
     faults: { unplayableFileUris: [sound.fileUri] },
   });
 
   await pressButton("Play Birds");
-  await phone.settle();
 
   expect(screen.getByText(/can’t be played/)).toBeOnTheScreen();
 });
@@ -45,7 +45,6 @@ test("a row offers Play again after an alarm interrupted its preview", async () 
   await phone.advanceTo("06:00");
 
   await pressButton("Stop");
-  await phone.settle();
 
   expect(
     screen.getByRole("button", {

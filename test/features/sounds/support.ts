@@ -1,7 +1,7 @@
 import type { SimulatedFile } from "../../../dev/phone/PhoneState";
+import { pressButton } from "../../support/controls";
 import type { PhoneOptions } from "../../support/createPhoneSeed";
 import { renderApp, type RenderedPhone } from "../../support/renderApp";
-import { pressButton } from "../alarms/support";
 
 export async function openSoundLibrary(options?: PhoneOptions) {
   const phone = await renderApp(options);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildEndedSession,
@@ -6,12 +6,13 @@ import {
   buildWakeEvent,
   type StateOverrides,
 } from "../../support/builders";
+import { pressButton, pressRadio } from "../../support/controls";
 import { DAY_MS, toEpochMs } from "../../support/time";
-import { chooseSegment, renderStats } from "./support";
+import { renderStats } from "./support";
 
 async function renderHistory(state: StateOverrides) {
   await renderStats({ state: { sessions: [buildEndedSession()], ...state } });
-  await fireEvent.press(screen.getByRole("button", { name: /^History/ }));
+  await pressButton(/^History/);
 }
 
 function listTexts(pattern: RegExp) {
@@ -61,7 +62,7 @@ test("passes list their reasons, newest first", async () => {
       }),
     ],
   });
-  await chooseSegment("Passes");
+  await pressRadio("Passes");
   expect(listTexts(/^Staying/)).toEqual([
     "Staying {{late}}",
     "Staying at a hotel",
@@ -72,7 +73,7 @@ test("a revocation says that it used no pass", async () => {
   await renderHistory({
     passUses: [buildPassUse({ isRevocation: true, reason: "system" })],
   });
-  await chooseSegment("Passes");
+  await pressRadio("Passes");
   expect(
     screen.getByText("A block ended, and no pass was used."),
   ).toBeOnTheScreen();
@@ -83,6 +84,6 @@ test.each([
   ["Passes", "No passes used"],
 ])("empty %s says so", async (segment, title) => {
   await renderHistory({});
-  await chooseSegment(segment);
+  await pressRadio(segment);
   expect(screen.getByText(title)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import * as statsModule from "../../../src/core/stats/computeStats";
 import {
@@ -8,9 +8,10 @@ import {
   buildPassUse,
   buildWakeEvent,
 } from "../../support/builders";
+import { getButton, pressButton, pressRadio } from "../../support/controls";
 import { openTab } from "../../support/openTab";
 import { HOUR_MS, MINUTE_MS, toEpochMs } from "../../support/time";
-import { chooseSegment, renderStats } from "./support";
+import { renderStats } from "./support";
 
 const wakeEvents = [
   buildWakeEvent({ firedAt: toEpochMs("2026-12-20 06:00"), method: "missed" }),
@@ -27,10 +28,6 @@ const activeBlock = {
   activeState: { sessions: [buildActiveSession()] },
 };
 
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 describe("figures", () => {
@@ -43,7 +40,7 @@ describe("figures", () => {
 
   test("30 days includes older alarms", async () => {
     await renderStats({ state: { wakeEvents } });
-    await chooseSegment("30 days");
+    await pressRadio("30 days");
     expect(screen.getByText("Up for 1 of 2 alarms")).toBeOnTheScreen();
   });
 
@@ -79,7 +76,7 @@ describe("chart", () => {
 
   test("buttons step through the days of a month", async () => {
     await renderStats({ state: { sessions } });
-    await chooseSegment("30 days");
+    await pressRadio("30 days");
     await pressButton("Previous day");
     await pressButton("Previous day");
     await pressButton("Next day");
@@ -102,9 +99,7 @@ describe("refresh", () => {
     await phone.backgroundApp();
     await phone.advanceBy(HOUR_MS);
     await phone.openApp();
-    expect(
-      screen.getByRole("button", { name: "Monday, January 11 · 9 h" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Monday, January 11 · 9 h")).toBeOnTheScreen();
   });
 
   test("passing time and an unrelated state change compute nothing", async () => {
@@ -128,7 +123,6 @@ describe("unavailable history", () => {
     });
     phone.faults.unreadableKeys = [];
     await pressButton("Try again");
-    await phone.settle();
     expect(screen.getByText("100%")).toBeOnTheScreen();
   });
 

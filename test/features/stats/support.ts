@@ -1,5 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import type { PhoneOptions } from "../../support/createPhoneSeed";
 import { openTab } from "../../support/openTab";
 import { renderApp } from "../../support/renderApp";
@@ -9,8 +7,4 @@ export async function renderStats(options: PhoneOptions = {}) {
   await openTab("Stats");
   await phone.settle();
   return phone;
-}
-
-export function chooseSegment(name: string) {
-  return fireEvent.press(screen.getByRole("radio", { name }));
 }

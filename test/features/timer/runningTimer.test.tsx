@@ -6,9 +6,8 @@ import {
   buildGroup,
   hallDock,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
+import { getButton, pressButton } from "../../support/controls";
 import { SECOND_MS, toEpochMs } from "../../support/time";
-import { getButton } from "../blocks/support";
 import { openTimer } from "./support";
 
 /** A timer that blocks "Social" from 04:50 to 05:15. The phone starts at 05:00. */
@@ -49,7 +48,7 @@ test("a group whose shields iOS refused is not shown as blocked", async () => {
 test("Cancel ends a timer that needs no dock and returns to the form", async () => {
   const phone = await openTimer({ state: buildTimerState() });
 
-  await pressButton(phone, "Cancel");
+  await pressButton("Cancel");
 
   expect(phone.isAppShielded("Chatter")).toBe(false);
   expect(getButton("Start")).toBeOnTheScreen();
@@ -62,11 +61,11 @@ test("a timer that needs no dock offers no emergency pass", async () => {
 });
 
 test("a dock-required timer links to the emergency pass", async () => {
-  const phone = await openTimer({
+  await openTimer({
     state: buildTimerState({ requireDockToCancel: true }),
   });
 
-  await pressButton(phone, "Emergency pass");
+  await pressButton("Emergency pass");
 
   expect(
     screen.getByRole("heading", { name: "Emergency pass" }),
@@ -97,15 +96,15 @@ test("Start another returns from the finished state to the form", async () => {
   const phone = await openTimer({ state: buildTimerState() });
   await phone.advanceTo("05:15");
 
-  await pressButton(phone, "Start another");
+  await pressButton("Start another");
 
   expect(getButton("Start")).toBeOnTheScreen();
 });
 
 test("a closed timer keeps running and shows its end on the shortcut", async () => {
-  const phone = await openTimer({ state: buildTimerState() });
+  await openTimer({ state: buildTimerState() });
 
-  await pressButton(phone, "Close");
+  await pressButton("Close");
 
   expect(getButton("Focus timer, Running · ends at 5:15 AM")).toBeOnTheScreen();
 });

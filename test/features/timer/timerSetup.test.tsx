@@ -1,12 +1,17 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildActiveSession,
   buildGroup,
   buildSchedule,
 } from "../../support/builders";
-import { pressButton } from "../../support/pressButton";
-import { getButton, getSwitch } from "../blocks/support";
+import {
+  getButton,
+  getSwitch,
+  pressButton,
+  pressRadio,
+  pressSwitch,
+} from "../../support/controls";
 import { chooseGroup, openTimer, typeMinutes } from "./support";
 
 const blockGroups = [buildGroup()];
@@ -22,9 +27,17 @@ const getMinutesField = () => screen.getByLabelText("Length in minutes");
 test("a preset sets the length", async () => {
   await openTimer();
 
-  await fireEvent.press(screen.getByRole("radio", { name: "45 min" }));
+  await pressRadio("45 min");
 
   expect(screen.getByText("Ends at 5:45 AM")).toBeOnTheScreen();
+});
+
+test("a length above one hour is also shown in hours", async () => {
+  await openTimer();
+
+  await typeMinutes("90");
+
+  expect(screen.getByText("1 h 30 min · ends at 6:30 AM")).toBeOnTheScreen();
 });
 
 test.each([
@@ -33,10 +46,10 @@ test.each([
   ["37", "Longer", "40"],
   ["37", "Shorter", "35"],
 ])("from %s minutes, %s steps to %s", async (text, name, expectedText) => {
-  const phone = await openTimer();
+  await openTimer();
   await typeMinutes(text);
 
-  await pressButton(phone, name);
+  await pressButton(name);
 
   expect(getMinutesField()).toHaveDisplayValue(expectedText);
 });
@@ -45,10 +58,10 @@ test.each([
   ["5", "5:00"],
   ["480", "8:00:00"],
 ])("%s minutes start a countdown from %s", async (text, expectedCountdown) => {
-  const phone = await openTimer();
+  await openTimer();
   await typeMinutes(text);
 
-  await pressButton(phone, "Start");
+  await pressButton("Start");
 
   expect(screen.getByText(expectedCountdown)).toBeOnTheScreen();
 });
@@ -56,10 +69,10 @@ test.each([
 test.each(["4", "481", "", "7.5", "1e2"])(
   "the length %j is refused and kept",
   async (text) => {
-    const phone = await openTimer();
+    await openTimer();
     await typeMinutes(text);
 
-    await pressButton(phone, "Start");
+    await pressButton("Start");
 
     expect(screen.getByText("Choose from 5 to 480 minutes.")).toBeOnTheScreen();
     expect(getMinutesField()).toHaveDisplayValue(text);
@@ -94,11 +107,19 @@ test.each([
   ],
   ["has no apps", { blockGroups: [buildGroup({ selection: null })] }],
 ])("a group that %s cannot be chosen", async (_description, state) => {
-  const phone = await openTimer({ state });
+  await openTimer({ state });
 
-  await pressButton(phone, /^Block group/);
+  await pressButton(/^Block group/);
 
   expect(screen.getByRole("radio", { name: "Social" })).toBeDisabled();
+});
+
+test("without a group, the group row opens the group editor", async () => {
+  await openTimer();
+
+  await pressButton("Block group, Create one");
+
+  expect(screen.getByRole("heading", { name: "New group" })).toBeOnTheScreen();
 });
 
 test("a group that became active after it was chosen is refused", async () => {
@@ -106,22 +127,22 @@ test("a group that became active after it was chosen is refused", async () => {
     now: "08:59",
     state: { blockGroups, schedules: [buildSchedule()] },
   });
-  await chooseGroup(phone, "Social");
+  await chooseGroup("Social");
   await phone.advanceTo("09:00");
 
-  await pressButton(phone, "Start");
+  await pressButton("Start");
 
   expect(screen.getByText("This group is already blocked.")).toBeOnTheScreen();
 });
 
 test("a block that iOS refuses starts no timer", async () => {
-  const phone = await openTimer({
+  await openTimer({
     state: { blockGroups },
     faults: { failingCalls: ["screenTimeGate.applyShield"] },
   });
-  await chooseGroup(phone, "Social");
+  await chooseGroup("Social");
 
-  await pressButton(phone, "Start");
+  await pressButton("Start");
 
   expect(screen.getByText(/iOS didn’t accept this block/)).toBeOnTheScreen();
   expect(getButton("Start")).toBeOnTheScreen();
@@ -140,7 +161,7 @@ test("prefilled dock options are dropped without a dock", async () => {
     state: { docks: [], settings: { lastTimerOptions } },
   });
 
-  await pressButton(phone, "Start");
+  await pressButton("Start");
 
   expect(phone.readStored("activeState").sessions).toMatchObject([
     { requireDockToCancel: false, ringAtEnd: false },
@@ -152,26 +173,26 @@ test("Start asks for undetermined notification permission", async () => {
     permissions: { notifications: "notDetermined" },
   });
 
-  await pressButton(phone, "Start");
+  await pressButton("Start");
 
   expect(phone.state.permissions.notifications).toBe("granted");
 });
 
 test("a plain timer starts without Screen Time and notifications", async () => {
-  const phone = await openTimer({
+  await openTimer({
     permissions: { notifications: "denied", screenTime: "denied" },
   });
 
-  await pressButton(phone, "Start");
+  await pressButton("Start");
 
   expect(screen.getByText("25:00")).toBeOnTheScreen();
 });
 
 test("a timer that rings is refused without notifications", async () => {
-  const phone = await openTimer({ permissions: { notifications: "denied" } });
-  await fireEvent.press(getSwitch("Ring until I tap the dock"));
+  await openTimer({ permissions: { notifications: "denied" } });
+  await pressSwitch("Ring until I tap the dock");
 
-  await pressButton(phone, "Start");
+  await pressButton("Start");
 
   expect(screen.getByText(/can’t ring without notif/)).toBeOnTheScreen();
 });
