@@ -12,7 +12,7 @@ test("a swipe reveals Delete, which removes the alarm after a confirmation", asy
 
   await swipeLeft(phone, "6:00");
   await screen.getByText("Delete").click();
-  await screen.getByRole("button", { name: "Delete" }).click();
+  await phone.pressButtons("Delete");
 
   await screen.getByRole("heading", { name: "No alarms yet" }).waitFor();
   expect(await phone.readStored("alarms")).toEqual([]);

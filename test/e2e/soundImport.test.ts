@@ -8,7 +8,7 @@ test("a 10-second MP3 file is imported and plays", async () => {
   await openSoundLibrary(phone);
 
   await importFixture(phone, "ten-seconds.mp3");
-  await phone.screen.getByRole("button", { name: "Play ten-seconds" }).click();
+  await phone.pressButtons("Play ten-seconds");
 
   await phone.waitForSound("app");
   expect(await phone.readStored("sounds")).toMatchObject([

@@ -50,12 +50,12 @@ export class PreviewPhone {
     });
   }
 
-  getButton(name: string): Locator {
+  getButton(name: string | RegExp): Locator {
     return this.screen.getByRole("button", { name, exact: true });
   }
 
   /** Presses each named button on the phone's screen in turn. */
-  async pressButtons(...names: string[]): Promise<void> {
+  async pressButtons(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) {
       await this.getButton(name).click();
     }

@@ -4,18 +4,14 @@ import type { PreviewPhone } from "./PreviewPhone";
 
 const FIXTURES_DIRECTORY = join(__dirname, "../../fixtures/sounds");
 
-export async function openSoundLibrary({ screen }: PreviewPhone) {
-  await screen.getByRole("button", { name: "Settings", exact: true }).click();
-  await screen.getByRole("button", { name: /^Sounds/ }).click();
+export async function openSoundLibrary(phone: PreviewPhone) {
+  await phone.pressButtons("Settings", /^Sounds/);
 }
 
 /** Imports a file of test/fixtures/sounds through the document picker. */
-export async function importFixture(
-  { screen }: PreviewPhone,
-  fileName: string,
-) {
-  await screen.getByRole("button", { name: "Import a sound" }).click();
-  await screen
+export async function importFixture(phone: PreviewPhone, fileName: string) {
+  await phone.pressButtons("Import a sound");
+  await phone.screen
     .getByLabel("File", { exact: true })
     .setInputFiles(join(FIXTURES_DIRECTORY, fileName));
 }
