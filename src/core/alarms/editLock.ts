@@ -2,7 +2,6 @@ import { millisecondsInMinute } from "date-fns/constants";
 
 import type { Alarm } from "../../models/Alarm";
 import type { StoredState } from "../../models/StoredState";
-import { listScheduledAlarms } from "./occurrences";
 
 const CORRECTION_PERIOD_MS = 2 * millisecondsInMinute;
 
@@ -21,12 +20,30 @@ export function isAlarmEditLocked(
   );
 }
 
-/** Returns the edit-locked alarm that fires first. */
-export function findEditLockedAlarm(
+/**
+ * Returns the docks that every edit-locked one of `alarms` accepts; empty means any
+ * dock, and null that none is locked. Where two alarms share no dock, the one saved
+ * first decides, so that adding an alarm cannot make another dock valid.
+ */
+export function getEditLockDockIds(
   state: StoredState,
+  alarms: readonly Alarm[],
   nowMs: number,
-): Alarm | undefined {
-  return listScheduledAlarms(state.alarms).find((alarm) =>
-    isAlarmEditLocked(state, alarm, nowMs),
-  );
+): string[] | null {
+  const lockedAlarms = alarms
+    .filter((alarm) => isAlarmEditLocked(state, alarm, nowMs))
+    .sort((first, second) => first.savedAt - second.savedAt);
+  if (lockedAlarms.length === 0) {
+    return null;
+  }
+  let dockIds: string[] = [];
+  for (const { acceptedDockIds } of lockedAlarms) {
+    const sharedDockIds = acceptedDockIds.filter(
+      (dockId) => dockIds.length === 0 || dockIds.includes(dockId),
+    );
+    if (sharedDockIds.length > 0) {
+      dockIds = sharedDockIds;
+    }
+  }
+  return dockIds;
 }

@@ -15,12 +15,11 @@ import {
   updateActiveState,
   upsertById,
 } from "../../models/StoredState";
-import { isAlarmEditLocked } from "../alarms/editLock";
 import { validateSleepBlock } from "../blocks/scheduleLimits";
 import { clearReleases, isSleepBlockActive } from "../blocks/windows";
 import { areKeysReadable, BLOCK_KEYS } from "../storage/storageKeys";
 import type { Command, CommandContext } from "./Command";
-import { validateScan } from "./requireScan";
+import { validateEditLock } from "./requireScan";
 
 /** Only an alarm with a sleep block also needs `BLOCK_KEYS`. */
 export const ALARM_EDIT_KEYS: readonly StorageKey[] = [
@@ -42,9 +41,7 @@ export function validateAlarmUnlocked(
   if (isSleepBlockActive(state, alarm, context.now)) {
     return { code: "sleepBlockActive" };
   }
-  return isAlarmEditLocked(state, alarm, context.now.epochMs)
-    ? validateScan(state, context, alarm.acceptedDockIds, "editLock")
-    : null;
+  return validateEditLock(state, context, [alarm]);
 }
 
 function getTiming({ hour, minute, repeatDays, enabled, sleepBlock }: Alarm) {

@@ -14,9 +14,11 @@ import { isGroupLocked } from "../blocks/locks";
 import { countSchedules } from "../blocks/scheduleLimits";
 import { validateSchedule } from "../blocks/scheduleRanges";
 import { validateSelection } from "../blocks/selection";
+import { listSleepAlarms } from "../blocks/sleepWindows";
 import { clearReleases } from "../blocks/windows";
 import { LOCK_KEYS } from "../storage/storageKeys";
 import type { Command } from "./Command";
+import { validateEditLock } from "./requireScan";
 
 function validateLimits(state: StoredState): Refusal | null {
   if (state.blockGroups.length > MAX_GROUP_COUNT) {
@@ -78,9 +80,17 @@ export function deleteGroup(groupId: string): Command {
   return {
     mode: "edit",
     requiredKeys: LOCK_KEYS,
-    applyRule: (state, { now }) =>
-      isGroupLocked(state, groupId, now)
-        ? { code: "groupLocked" }
-        : { ...state, blockGroups: removeById(state.blockGroups, groupId) },
+    applyRule(state, context) {
+      if (isGroupLocked(state, groupId, context.now)) {
+        return { code: "groupLocked" };
+      }
+      // Removing a sleep block is an edit of its alarm.
+      return (
+        validateEditLock(state, context, listSleepAlarms(state, groupId)) ?? {
+          ...state,
+          blockGroups: removeById(state.blockGroups, groupId),
+        }
+      );
+    },
   };
 }

@@ -1,7 +1,8 @@
+import type { Alarm } from "../../models/Alarm";
 import type { Dock } from "../../models/Dock";
 import { isRefusal, type Refusal, type ScanReason } from "../../models/Refusal";
 import type { StoredState } from "../../models/StoredState";
-import { findEditLockedAlarm } from "../alarms/editLock";
+import { getEditLockDockIds } from "../alarms/editLock";
 import { findDockByTagUid, isDockAccepted } from "../docks/docks";
 import type { CommandContext } from "./Command";
 
@@ -32,13 +33,12 @@ export function validateScan(
   return isRefusal(result) ? result : null;
 }
 
-/** Requires a scan while any alarm is edit-locked. */
+/** Requires a scan while any of `alarms` is edit-locked. */
 export function validateEditLock(
   state: StoredState,
   context: CommandContext,
+  alarms: readonly Alarm[] = state.alarms,
 ): Refusal | null {
-  const alarm = findEditLockedAlarm(state, context.now.epochMs);
-  return alarm
-    ? validateScan(state, context, alarm.acceptedDockIds, "editLock")
-    : null;
+  const dockIds = getEditLockDockIds(state, alarms, context.now.epochMs);
+  return dockIds && validateScan(state, context, dockIds, "editLock");
 }

@@ -4,13 +4,20 @@ import {
   setAlarmEnabled,
 } from "../../../src/core/commands/alarmCommands";
 import { pairDock } from "../../../src/core/commands/dockCommands";
+import { deleteGroup } from "../../../src/core/commands/groupCommands";
 import { skipNextOccurrence } from "../../../src/core/commands/occurrenceCommands";
 import {
   setEditLock,
   setPassAllowance,
 } from "../../../src/core/commands/settingsCommands";
-import { buildAlarm, deskDock, hallDock } from "../../support/builders";
+import {
+  buildAlarm,
+  buildGroup,
+  deskDock,
+  hallDock,
+} from "../../support/builders";
 import { startHeadlessPhone } from "../../support/startHeadlessPhone";
+import { toEpochMs } from "../../support/time";
 
 const alarm = buildAlarm({ acceptedDockIds: ["hall"] });
 
@@ -91,4 +98,44 @@ test("a plain alarm is never locked", async () => {
   ]);
 
   expect(await app.runCommand(deleteAlarm(alarm.id))).toBeNull();
+});
+
+test.each([[[]], [["desk"]]])(
+  "a newer alarm that accepts the docks %j does not let another dock shorten the lock",
+  async (acceptedDockIds) => {
+    const newerAlarm = buildAlarm({
+      id: "newer",
+      hour: 5,
+      minute: 30,
+      acceptedDockIds,
+      savedAt: toEpochMs("04:50"),
+    });
+    const { runWithScan } = await startWithEditLock("05:00", [
+      newerAlarm,
+      alarm,
+    ]);
+
+    expect(await runWithScan(setEditLock(0), deskDock)).toEqual({
+      code: "dockNotAccepted",
+    });
+  },
+);
+
+test("deleting the group of a locked alarm's sleep block needs a scan", async () => {
+  const sleepBlock = {
+    groupId: "social",
+    bedtimeMin: 5 * 60 + 30,
+    extraMin: 0,
+  };
+  const { app } = await startHeadlessPhone({
+    state: {
+      alarms: [{ ...alarm, sleepBlock }],
+      blockGroups: [buildGroup()],
+      settings: { editLock: 60 },
+    },
+  });
+
+  expect(await app.runCommand(deleteGroup("social"))).toMatchObject({
+    code: "scanRequired",
+  });
 });
