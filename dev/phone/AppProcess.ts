@@ -130,6 +130,9 @@ export class AppProcess {
     if (this.state.faults.failingCalls.includes(name)) {
       throw new Error(`Simulated failure of ${name}`);
     }
+    if (this.state.faults.pendingCalls.includes(name)) {
+      return new Promise(() => {});
+    }
     return operation();
   }
 }

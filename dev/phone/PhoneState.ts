@@ -37,6 +37,8 @@ export interface PhoneSettings {
 export interface PhoneFaults {
   /** These calls reject and have no effect. */
   failingCalls: DeviceCallName[];
+  /** These calls never settle. */
+  pendingCalls: DeviceCallName[];
   unreadableKeys: string[];
   /** A transaction that includes one of these keys rejects as a whole. */
   unwritableKeys: string[];
@@ -146,6 +148,7 @@ export function createPhoneState(
     },
     faults: {
       failingCalls: [],
+      pendingCalls: [],
       unreadableKeys: [],
       unwritableKeys: [],
       unplayableFileUris: [],
