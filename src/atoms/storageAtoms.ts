@@ -21,7 +21,7 @@ import {
 const loadKeysAtom = atom(
   null,
   async (get, set, keys: readonly StorageKey[]) => {
-    const result = await readValues(get(dependenciesAtom).keyValueStore, keys);
+    const result = await readValues(get(dependenciesAtom), keys);
     set(publishStateAtom, mergeReadResult(get(storedStateAtom), result));
   },
 );
@@ -32,8 +32,7 @@ export const loadLaunchStateAtom = atom(null, (get, set) =>
 
 /** Reads without the lock, so that a long history delays no command. */
 export const loadHistoryAtom = atom(null, async (get, set) => {
-  const { keyValueStore } = get(dependenciesAtom);
-  const result = await readValues(keyValueStore, HISTORY_KEYS);
+  const result = await readValues(get(dependenciesAtom), HISTORY_KEYS);
   await get(stateMutexAtom).runExclusive(() => {
     set(publishStateAtom, mergeReadResult(get(storedStateAtom), result));
     set(isHistoryLoadedAtom, true);

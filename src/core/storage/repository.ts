@@ -3,9 +3,14 @@ import type {
   StoredState,
   StoredValues,
 } from "../../models/StoredState";
+import type { AppDependencies } from "../platform/AppDependencies";
 import type { KeyValueStore } from "../platform/KeyValueStore";
-import { parseValue, serializeEntries } from "./storageFormat";
-import { areKeysReadable } from "./storageKeys";
+import {
+  parseListInSlices,
+  parseValue,
+  serializeEntries,
+} from "./storageFormat";
+import { areKeysReadable, HISTORY_KEYS } from "./storageKeys";
 
 export interface ReadResult {
   /** Has no entry for a key that is unreadable or has never been written. */
@@ -22,14 +27,16 @@ export function pickValues(
 }
 
 export async function readValues(
-  store: KeyValueStore,
+  { keyValueStore, clock }: Pick<AppDependencies, "keyValueStore" | "clock">,
   keys: readonly StorageKey[],
 ): Promise<ReadResult> {
   const values: Partial<StoredValues> = {};
   async function readValue<Key extends StorageKey>(key: Key) {
-    const rawValue = await store.getItem(key);
+    const rawValue = await keyValueStore.getItem(key);
     if (rawValue !== null) {
-      values[key] = parseValue(key, rawValue);
+      values[key] = HISTORY_KEYS.includes(key)
+        ? await parseListInSlices(key, rawValue, clock)
+        : parseValue(key, rawValue);
     }
   }
   const results = await Promise.allSettled(keys.map(readValue));

@@ -11,8 +11,12 @@ import { settingsSchema } from "../../models/Settings";
 import { soundSchema } from "../../models/Sound";
 import type { StorageKey, StoredValues } from "../../models/StoredState";
 import { wakeEventSchema } from "../../models/WakeEvent";
+import type { Clock } from "../platform/Clock";
 
 const FORMAT_VERSION = 1;
+
+/** An interpreter validates this many records well within one frame. */
+const SLICE_RECORD_COUNT = 250;
 
 const envelopeSchema = z.object({
   version: z.literal(FORMAT_VERSION),
@@ -32,13 +36,39 @@ const VALUE_SCHEMAS: { [Key in StorageKey]: z.ZodType<StoredValues[Key]> } = {
   sessions: z.array(endedSessionSchema),
 };
 
+function parseEnvelope(rawValue: string): unknown {
+  return envelopeSchema.parse(JSON.parse(rawValue)).data;
+}
+
 /** Throws if `rawValue` is not JSON, has another version, or does not validate. */
 export function parseValue<Key extends StorageKey>(
   key: Key,
   rawValue: string,
 ): StoredValues[Key] {
-  const { data } = envelopeSchema.parse(JSON.parse(rawValue));
-  return VALUE_SCHEMAS[key].parse(data);
+  return VALUE_SCHEMAS[key].parse(parseEnvelope(rawValue));
+}
+
+/**
+ * Like `parseValue` for a list without a size limit. It yields after each slice, so
+ * that validating years of records does not block touches and renders.
+ */
+export async function parseListInSlices<Key extends StorageKey>(
+  key: Key,
+  rawValue: string,
+  clock: Clock,
+): Promise<StoredValues[Key]> {
+  const data = parseEnvelope(rawValue);
+  if (!Array.isArray(data) || data.length <= SLICE_RECORD_COUNT) {
+    return VALUE_SCHEMAS[key].parse(data);
+  }
+  const slices: unknown[] = [];
+  for (let index = 0; index < data.length; index += SLICE_RECORD_COUNT) {
+    await new Promise<void>((resolve) => clock.startTimeout(resolve, 0));
+    const slice = data.slice(index, index + SLICE_RECORD_COUNT);
+    slices.push(VALUE_SCHEMAS[key].parse(slice));
+  }
+  // Each slice passed the schema of `key`, so that schema is a list.
+  return slices.flat() as StoredValues[Key];
 }
 
 export function serializeEntries(

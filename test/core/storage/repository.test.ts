@@ -25,9 +25,14 @@ const storedValues = Object.fromEntries(
   Object.entries(storedEntries).map(([key, { data }]) => [key, data]),
 );
 
+function readAllValues(keyValueStore) {
+  const clock = { startTimeout: (callback) => setImmediate(callback) };
+  return readValues({ keyValueStore, clock }, ALL_KEYS);
+}
+
 async function listUnreadableKeys(key, rawValue) {
   const store = new InMemoryKeyValueStore({ ...rawEntries, [key]: rawValue });
-  return (await readValues(store, ALL_KEYS)).unreadableKeys;
+  return (await readAllValues(store)).unreadableKeys;
 }
 
 /** Lists the path of every value that is not an object or an array. */
@@ -44,10 +49,7 @@ test("the format version 1 fixture has every key", () => {
 });
 
 test("format version 1 is read without losing a field", async () => {
-  const { values } = await readValues(
-    new InMemoryKeyValueStore(rawEntries),
-    ALL_KEYS,
-  );
+  const { values } = await readAllValues(new InMemoryKeyValueStore(rawEntries));
 
   expect(values).toEqual(storedValues);
 });
