@@ -17,6 +17,10 @@ export const syncReportAtom = atom(EMPTY_SYNC_REPORT);
 /** While true, `syncReportAtom` may describe an earlier state. */
 export const isSyncPendingAtom = atom(false);
 
+export const failedGroupIdsAtom = atom(
+  (get) => get(syncReportAtom).failedGroupIds,
+);
+
 export const hasAlarmSyncFailedAtom = atom(
   (get) => get(syncReportAtom).hasAlarmSyncFailed,
 );

@@ -5,6 +5,7 @@ import { saveChanges } from "../core/storage/repository";
 import { listChangedKeys } from "../core/storage/storageKeys";
 import type { StorageKey, StoredState } from "../models/StoredState";
 import { dependenciesAtom } from "./dependenciesAtom";
+import { reuseEqualValues } from "./reuseEqualValues";
 import {
   hasSaveFailedAtom,
   storedStateAtom,
@@ -12,20 +13,6 @@ import {
 } from "./stateAtoms";
 
 // The caller of each of these atoms holds `stateMutexAtom`.
-
-/** Returns `next` with each value that equals its `previous` one replaced by it. */
-function reuseEqualValues<Values extends object>(
-  previous: Values,
-  next: Values,
-): Values {
-  const result = { ...next };
-  for (const key in next) {
-    if (isEqual(previous[key], next[key])) {
-      result[key] = previous[key];
-    }
-  }
-  return result;
-}
 
 /** Shows `nextState` without marking anything as unsaved. */
 export const publishStateAtom = atom(

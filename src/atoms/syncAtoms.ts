@@ -5,6 +5,7 @@ import type { SyncInput } from "../core/sync/SyncInput";
 import { dependenciesAtom } from "./dependenciesAtom";
 import { isSyncPendingAtom, syncReportAtom } from "./deviceAtoms";
 import { syncMutexAtom } from "./mutexAtoms";
+import { reuseEqualValues } from "./reuseEqualValues";
 
 const pendingSyncInputAtom = atom<SyncInput | null>(null);
 
@@ -19,7 +20,8 @@ export const requestSyncAtom = atom(null, (get, set, input: SyncInput) => {
     const latestInput = get(pendingSyncInputAtom);
     if (latestInput) {
       set(pendingSyncInputAtom, null);
-      set(syncReportAtom, await syncDevice(get(dependenciesAtom), latestInput));
+      const report = await syncDevice(get(dependenciesAtom), latestInput);
+      set(syncReportAtom, reuseEqualValues(get(syncReportAtom), report));
       set(isSyncPendingAtom, get(pendingSyncInputAtom) !== null);
     }
   });

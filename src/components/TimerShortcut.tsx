@@ -3,16 +3,17 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { storedStateAtom, timerSessionAtom } from "../atoms/stateAtoms";
+import { timerSessionAtom } from "../atoms/stateAtoms";
 import { getInitialTimerOptions } from "../core/timer/timerOptions";
 import { useFormatters } from "../hooks/useFormatters";
+import { useStoredState } from "../hooks/useStoredState";
 import { findById } from "../models/StoredState";
 import { ShortcutCard } from "../ui/ShortcutCard";
 
 function useSubtitle(): string {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatters();
-  const state = useAtomValue(storedStateAtom);
+  const state = useStoredState();
   const plannedEnd = useAtomValue(timerSessionAtom)?.plannedEnd;
   if (plannedEnd) {
     return t("timer.shortcut.running", { time: formatTime(plannedEnd) });

@@ -1,45 +1,53 @@
-import { useFocusEffect } from "@react-navigation/native";
-import isEqual from "fast-deep-equal";
 import { useStore } from "jotai";
 import { useCallback, useState } from "react";
 
-import { storedStateAtom } from "../atoms/stateAtoms";
+import { lastRunAtom } from "../atoms/stateAtoms";
 import type { Unsubscribe } from "../core/platform/Clock";
 import type { ZonedInstant } from "../core/time/localTime";
 import { readCurrentInstant } from "../core/time/readCurrentInstant";
 import { useDependencies } from "./useDependencies";
+import { useVisibleEffect } from "./useVisibleEffect";
 
 /**
- * Returns the current instant, refreshed at each multiple of `intervalMs` while
- * the screen is focused. Requires a navigator above the caller.
+ * Returns the current instant, refreshed at each multiple of `intervalMs` and at
+ * each command while the screen is visible. Requires a navigator above the caller.
  */
 export function useCurrentInstant(intervalMs: number): ZonedInstant {
   const { appLifecycle, clock } = useDependencies();
   const store = useStore();
   const [instant, setInstant] = useState(() => readCurrentInstant(clock));
 
-  useFocusEffect(
+  useVisibleEffect(
     useCallback(() => {
       let cancelTimeout: Unsubscribe | undefined;
 
       function refreshInstant() {
         const now = readCurrentInstant(clock);
-        setInstant((previous) => (isEqual(previous, now) ? previous : now));
+        const intervalStartMs = now.epochMs - (now.epochMs % intervalMs);
+        // A record that a command wrote must not be newer than the instant.
+        const earliestMs = Math.max(
+          intervalStartMs,
+          store.get(lastRunAtom)?.epochMs ?? 0,
+        );
+        const isCurrent = ({ epochMs, timeZone }: ZonedInstant) =>
+          timeZone === now.timeZone &&
+          earliestMs <= epochMs &&
+          epochMs <= now.epochMs;
+        setInstant((previous) => (isCurrent(previous) ? previous : now));
         cancelTimeout?.();
         cancelTimeout = clock.startTimeout(
           refreshInstant,
-          intervalMs - (now.epochMs % intervalMs),
+          intervalStartMs + intervalMs - now.epochMs,
         );
       }
 
       refreshInstant();
       const unsubscribeForeground = appLifecycle.onForeground(refreshInstant);
-      // A record that was just written must not be newer than the instant.
-      const unsubscribeState = store.sub(storedStateAtom, refreshInstant);
+      const unsubscribeLastRun = store.sub(lastRunAtom, refreshInstant);
       return () => {
         cancelTimeout?.();
         unsubscribeForeground();
-        unsubscribeState();
+        unsubscribeLastRun();
       };
     }, [appLifecycle, clock, intervalMs, store]),
   );

@@ -1,7 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { type PropsWithChildren, useMemo } from "react";
+import { atom, useSetAtom } from "jotai";
+import { type PropsWithChildren, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { IsLayerCoveredContext } from "../hooks/useVisibleEffect";
 import { DialogHost } from "../ui/DialogHost";
 import { createNavigationTheme, useAppTheme } from "../ui/theme/theme";
 
@@ -11,9 +13,16 @@ interface NavigationLayerProps extends PropsWithChildren {
 }
 
 /** Fills the window with a navigator that has its own history and its own dialogs. */
-export function NavigationLayer({ isCovered, children }: NavigationLayerProps) {
+export function NavigationLayer({
+  isCovered = false,
+  children,
+}: NavigationLayerProps) {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const [isCoveredAtom] = useState(() => atom(isCovered));
+  const setIsCovered = useSetAtom(isCoveredAtom);
+  useEffect(() => setIsCovered(isCovered), [isCovered, setIsCovered]);
+
   return (
     <View
       aria-hidden={isCovered}
@@ -21,7 +30,9 @@ export function NavigationLayer({ isCovered, children }: NavigationLayerProps) {
       style={[StyleSheet.absoluteFill, isCovered && styles.covered]}
     >
       <NavigationContainer theme={navigationTheme}>
-        <DialogHost>{children}</DialogHost>
+        <IsLayerCoveredContext value={isCoveredAtom}>
+          <DialogHost>{children}</DialogHost>
+        </IsLayerCoveredContext>
       </NavigationContainer>
     </View>
   );

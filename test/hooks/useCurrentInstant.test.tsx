@@ -8,7 +8,7 @@ import { Text, View } from "react-native";
 
 import { Providers } from "../../src/app/Providers";
 import { createAppStore } from "../../src/atoms/createAppStore";
-import { storedStateAtom } from "../../src/atoms/stateAtoms";
+import { lastRunAtom } from "../../src/atoms/stateAtoms";
 import { useCurrentInstant } from "../../src/hooks/useCurrentInstant";
 
 const Stack = createNativeStackNavigator();
@@ -64,8 +64,8 @@ test.each([
     ({ foregroundListeners }) => [...foregroundListeners][0](),
   ],
   [
-    "a state change",
-    ({ store }) => store.set(storedStateAtom, (state) => ({ ...state })),
+    "a command",
+    ({ store }) => store.set(lastRunAtom, { epochMs: 1000, timeZone: "UTC" }),
   ],
 ])("%s refreshes the instant", async (_name, triggerRefresh) => {
   const context = await renderClockScreen();
@@ -74,6 +74,33 @@ test.each([
   await act(() => triggerRefresh(context));
 
   expect(screen.getByText("1000")).toBeOnTheScreen();
+});
+
+test("a command refreshes the instant within its interval", async () => {
+  const { clock, store } = await renderClockScreen();
+  clock.epochMs = 600;
+
+  await act(() => store.set(lastRunAtom, { epochMs: 600, timeZone: "UTC" }));
+
+  expect(screen.getByText("600")).toBeOnTheScreen();
+});
+
+test("the foreground keeps an instant of the current interval", async () => {
+  const { clock, foregroundListeners } = await renderClockScreen();
+  clock.epochMs = 600;
+
+  await act(() => [...foregroundListeners][0]());
+
+  expect(screen.getByText("250")).toBeOnTheScreen();
+});
+
+test("a clock that was set back refreshes the instant", async () => {
+  const { clock, foregroundListeners } = await renderClockScreen();
+  clock.epochMs = 100;
+
+  await act(() => [...foregroundListeners][0]());
+
+  expect(screen.getByText("100")).toBeOnTheScreen();
 });
 
 test("an unfocused screen does not tick", async () => {

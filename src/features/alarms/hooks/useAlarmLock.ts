@@ -1,10 +1,9 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import { useAtomValue } from "jotai";
 
-import { storedStateAtom } from "../../../atoms/stateAtoms";
 import { isAlarmEditLocked } from "../../../core/alarms/editLock";
 import { isSleepBlockActive } from "../../../core/blocks/windows";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
+import { useStoredState } from "../../../hooks/useStoredState";
 import type { Alarm } from "../../../models/Alarm";
 
 /** "sleepBlock" refuses every change. "editLock" requires a scan first. */
@@ -16,7 +15,7 @@ export const LOCK_ICONS = {
 } as const;
 
 export function useAlarmLock(alarm: Alarm | undefined): AlarmLock | null {
-  const state = useAtomValue(storedStateAtom);
+  const state = useStoredState();
   const now = useCurrentInstant(millisecondsInMinute);
   if (!alarm) {
     return null;

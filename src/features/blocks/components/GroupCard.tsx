@@ -3,10 +3,10 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { syncReportAtom } from "../../../atoms/deviceAtoms";
-import { storedStateAtom } from "../../../atoms/stateAtoms";
+import { failedGroupIdsAtom } from "../../../atoms/deviceAtoms";
 import { getGroupStatus } from "../../../core/blocks/groupStatus";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
+import { useStoredState } from "../../../hooks/useStoredState";
 import type { BlockGroup } from "../../../models/BlockGroup";
 import { Card } from "../../../ui/Card";
 import { Row } from "../../../ui/layout";
@@ -18,8 +18,8 @@ import { ScheduleOverview } from "./ScheduleOverview";
 export function GroupCard({ group }: { group: BlockGroup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const state = useAtomValue(storedStateAtom);
-  const { failedGroupIds } = useAtomValue(syncReportAtom);
+  const state = useStoredState();
+  const failedGroupIds = useAtomValue(failedGroupIdsAtom);
   const now = useCurrentInstant(millisecondsInMinute);
   const status = getGroupStatus(state, group, failedGroupIds, now);
   const openEditor = () =>

@@ -1,9 +1,8 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { storedStateAtom } from "../../../atoms/stateAtoms";
 import { listDayRanges } from "../../../core/blocks/dayRanges";
 import type { ZonedInstant } from "../../../core/time/localTime";
+import { useStoredState } from "../../../hooks/useStoredState";
 import { AppText } from "../../../ui/AppText";
 import { IconLabel } from "../../../ui/IconLabel";
 import { Column } from "../../../ui/layout";
@@ -25,7 +24,7 @@ export function ScheduleOverview({
   isMuted,
 }: ScheduleOverviewProps) {
   const { t } = useTranslation();
-  const state = useAtomValue(storedStateAtom);
+  const state = useStoredState();
   const { formatSchedule, listSleepBlockTexts } = useScheduleText();
   const schedules = state.schedules.filter(
     (schedule) => schedule.enabled && schedule.groupId === groupId,

@@ -1,10 +1,9 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import { useAtomValue } from "jotai";
 
-import { storedStateAtom } from "../../../atoms/stateAtoms";
 import { isDockRequiredToEnd, isGroupLocked } from "../../../core/blocks/locks";
 import { findGroupSession } from "../../../core/blocks/sessions";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
+import { useStoredState } from "../../../hooks/useStoredState";
 
 export interface GroupSession {
   sessionId: string;
@@ -15,7 +14,7 @@ export interface GroupSession {
 
 /** Returns undefined while the group has no active session. */
 export function useGroupSession(groupId: string): GroupSession | undefined {
-  const state = useAtomValue(storedStateAtom);
+  const state = useStoredState();
   const now = useCurrentInstant(millisecondsInMinute);
   const session = findGroupSession(state, groupId);
   return (

@@ -3,8 +3,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { syncReportAtom } from "../../../atoms/deviceAtoms";
-import { storedStateAtom } from "../../../atoms/stateAtoms";
+import { failedGroupIdsAtom } from "../../../atoms/deviceAtoms";
 import { isDockRequiredToEnd } from "../../../core/blocks/locks";
 import { findRunningPause } from "../../../core/blocks/sessions";
 import {
@@ -13,6 +12,7 @@ import {
 } from "../../../core/blocks/sleepStatus";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useStoredState } from "../../../hooks/useStoredState";
 import type { ActiveSession } from "../../../models/Session";
 import { findById } from "../../../models/StoredState";
 import { AppText } from "../../../ui/AppText";
@@ -49,8 +49,8 @@ export function SessionCard({ session }: { session: ActiveSession }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration, formatTime, formatTimeAndDay } = useFormatters();
-  const state = useAtomValue(storedStateAtom);
-  const { failedGroupIds } = useAtomValue(syncReportAtom);
+  const state = useStoredState();
+  const failedGroupIds = useAtomValue(failedGroupIdsAtom);
   const now = useCurrentInstant(millisecondsInMinute);
 
   const isTimer = session.kind === "timer";

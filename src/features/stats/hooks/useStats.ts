@@ -1,22 +1,22 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useStore } from "jotai";
 import { useCallback, useState } from "react";
 
 import { computeStats, type Stats } from "../../../core/stats/computeStats";
 import { readCurrentInstant } from "../../../core/time/readCurrentInstant";
 import { useDependencies } from "../../../hooks/useDependencies";
+import { useVisibleEffect } from "../../../hooks/useVisibleEffect";
 import { statsStateAtom } from "../atoms";
 
 /**
  * Computes the figures on focus, on foreground, at midnight and when a record
- * changes, and never while another screen is focused. Undefined until the first focus.
+ * changes, and never while the screen is hidden. Undefined until the first focus.
  */
 export function useStats(dayCount: number): Stats | undefined {
   const { appLifecycle, clock } = useDependencies();
   const store = useStore();
   const [stats, setStats] = useState<Stats>();
 
-  useFocusEffect(
+  useVisibleEffect(
     useCallback(() => {
       let cancelTimeout: (() => void) | undefined;
 

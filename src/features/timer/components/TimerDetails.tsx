@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { syncReportAtom } from "../../../atoms/deviceAtoms";
+import { failedGroupIdsAtom } from "../../../atoms/deviceAtoms";
 import { blockGroupsAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
 import { formatSelection } from "../../../core/i18n/formatSelection";
 import type { ActiveSession } from "../../../models/Session";
@@ -13,7 +13,7 @@ import { ListSection } from "../../../ui/ListSection";
 function BlockedGroupRow({ groupId }: { groupId: string | null }) {
   const { t } = useTranslation();
   const group = findById(useAtomValue(blockGroupsAtom), groupId);
-  const { failedGroupIds } = useAtomValue(syncReportAtom);
+  const failedGroupIds = useAtomValue(failedGroupIdsAtom);
 
   if (!group) {
     return <ListRow icon="shield-outline" title={t("timer.running.noGroup")} />;
