@@ -53,6 +53,9 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 div:has(> input[role="switch"]:checked) > div:nth-child(2) {
   left: 20px;
 }
+div:has(> input[role="switch"]:disabled) {
+  opacity: 0.5;
+}
 
 .app {
   position: fixed;

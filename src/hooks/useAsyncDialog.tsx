@@ -2,13 +2,14 @@ import { useState } from "react";
 
 import { Dialog, type DialogProps } from "../ui/Dialog";
 
-export interface AsyncDialogOptions extends Pick<
+interface AsyncDialogOptions extends Pick<
   DialogProps,
-  "title" | "message" | "icon" | "tone"
+  "title" | "message" | "icon" | "tone" | "shakesIcon"
 > {
   /** Without it the dialog only informs. */
   confirmLabel?: string;
   cancelLabel: string;
+  destructive?: boolean;
 }
 
 /** Shows a dialog from an async flow. The caller renders `dialog`. */
@@ -19,8 +20,10 @@ export function useAsyncDialog() {
   function showDialog({
     confirmLabel,
     cancelLabel,
+    destructive,
     ...content
   }: AsyncDialogOptions): Promise<boolean> {
+    const variant = destructive ? "destructiveTonal" : "primary";
     return new Promise((resolve) => {
       const close = (isConfirmed: boolean) => {
         setProps(undefined);
@@ -31,7 +34,13 @@ export function useAsyncDialog() {
         onDismiss: () => close(false),
         actions: [
           ...(confirmLabel
-            ? [{ label: confirmLabel, onPress: () => close(true) }]
+            ? [
+                {
+                  label: confirmLabel,
+                  variant,
+                  onPress: () => close(true),
+                } as const,
+              ]
             : []),
           { label: cancelLabel, onPress: () => close(false) },
         ],

@@ -2,7 +2,7 @@ import { useStore } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { type CommandOptions, runCommandAtom } from "../atoms/commandAtoms";
-import { docksAtom } from "../atoms/stateAtoms";
+import { docksAtom, isRingingAtom } from "../atoms/stateAtoms";
 import type { Command } from "../core/commands/Command";
 import { formatList } from "../core/i18n/formatList";
 import { formatRefusal } from "../core/i18n/formatRefusal";
@@ -11,6 +11,7 @@ import type { Refusal } from "../models/Refusal";
 import { DOCK_ICON } from "../ui/Icon";
 import { useAsyncDialog } from "./useAsyncDialog";
 import { useDependencies } from "./useDependencies";
+import { useDockDismissal } from "./useDockDismissal";
 import { useDockScan } from "./useDockScan";
 import { useExclusiveTask } from "./useExclusiveTask";
 import { usePermissionFix } from "./usePermissionFix";
@@ -38,6 +39,7 @@ export function useCommand() {
   const store = useStore();
   const { haptics } = useDependencies();
   const { scanTag, isScanning } = useDockScan();
+  const dismissWithTag = useDockDismissal();
   const { showDialog, dialog } = useAsyncDialog();
   const { runTask, isRunning } = useExclusiveTask();
   const createFixAction = usePermissionFix();
@@ -64,9 +66,16 @@ export function useCommand() {
     });
   }
 
-  /** Scans until the command accepts the tag. Resolves to null if the user cancels. */
+  /** Scans until the command accepts the tag. Resolves to null if it is cancelled. */
   async function runWithScan(command: Command): Promise<Attempt | null> {
     const { tagUid: scannedTagUid, cause } = await scanTag();
+    // An alarm that started to ring during the scan takes it over from `command`.
+    if (store.get(isRingingAtom)) {
+      if (scannedTagUid !== null) {
+        await dismissWithTag(scannedTagUid);
+      }
+      return null;
+    }
     if (scannedTagUid !== null) {
       const refusal = await store.set(runCommandAtom, command, {
         scannedTagUid,
@@ -80,6 +89,7 @@ export function useCommand() {
     const shouldRetry = await showDialog({
       icon: DOCK_ICON,
       tone: "error",
+      shakesIcon: true,
       title: formatRefusal({ code: "dockNotAccepted" }),
       message: cause,
       confirmLabel: t("commands.scanAgain"),

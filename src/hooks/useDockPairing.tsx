@@ -65,6 +65,7 @@ export function useDockPairing({ onPaired }: DockPairingOptions = {}) {
       ...explanation,
       icon: DOCK_ICON,
       tone: "error",
+      shakesIcon: true,
       cancelLabel: t("common.cancel"),
     });
     return shouldRetry ? scanNewTag() : null;

@@ -2,8 +2,8 @@ import { useAtomValue } from "jotai";
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { dismissalSummaryAtom } from "../atoms/dismissalSummaryAtom";
 import { isLaunchedAtom, isRingingAtom } from "../atoms/stateAtoms";
-import { dismissalSummaryAtom } from "../features/ringing/dismissalSummaryAtom";
 import { useAppTheme } from "../ui/theme/theme";
 import { MainStack } from "./MainStack";
 import { NavigationLayer } from "./NavigationLayer";

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { needsOnboardingAtom } from "../atoms/stateAtoms";
 import { AlarmEditorScreen } from "../features/alarms/screens/AlarmEditorScreen";
@@ -24,6 +25,7 @@ const Stack = createNativeStackNavigator<RootParamList>();
 
 export function MainStack() {
   const needsOnboarding = useAtomValue(needsOnboardingAtom);
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {needsOnboarding ? (
@@ -34,7 +36,7 @@ export function MainStack() {
           {/* Not native modals, which would cover Ringing and every dialog. */}
           <Stack.Group
             screenOptions={{
-              animation: "slide_from_bottom",
+              animation: isMotionReduced ? "fade" : "slide_from_bottom",
               gestureEnabled: false,
             }}
           >

@@ -5,12 +5,13 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { Modal } from "react-native-paper";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
 import { DialogPortal } from "./DialogHost";
+import { Headline } from "./Headline";
 import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Column } from "./layout";
+import { Shake } from "./Shake";
 import type { Tone } from "./theme/colors";
 import { radius, spacing } from "./theme/spacing";
 import { useAppTheme } from "./theme/theme";
@@ -24,6 +25,8 @@ export interface DialogProps {
   message?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Shakes the icon once, for a rejected scan. */
+  shakesIcon?: boolean;
   /** Rendered in a portal, outside the screen's navigation context. */
   children?: ReactNode;
   /** Stacked top to bottom. The first defaults to primary, the others to text. */
@@ -39,6 +42,7 @@ export function Dialog({
   message,
   icon,
   tone,
+  shakesIcon,
   children,
   actions,
   onDismiss,
@@ -76,16 +80,13 @@ export function Dialog({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              <Column align="center" gap="sm">
-                {icon && <IconCircle icon={icon} tone={tone} size={56} />}
-                <AppText centered role="heading" variant="headline">
-                  {title}
-                </AppText>
-                {message ? (
-                  <AppText centered color="onSurfaceVariant">
-                    {message}
-                  </AppText>
-                ) : null}
+              <Column align="center" gap="md">
+                {icon && (
+                  <Shake shakeCount={shakesIcon ? 1 : 0}>
+                    <IconCircle icon={icon} tone={tone} size={56} />
+                  </Shake>
+                )}
+                <Headline title={title} message={message} />
               </Column>
               {children}
               <Column gap="sm">

@@ -11,15 +11,13 @@ import { spacing } from "./theme/spacing";
 interface DockButtonProps extends DockIllustrationProps {
   label: string;
   hint?: string;
-  disabled?: boolean;
   onPress: () => void;
 }
 
-/** The dock and its caption as one control. */
+/** The dock and its caption as one control, centered in the free height. */
 export function DockButton({
   label,
   hint,
-  disabled,
   onPress,
   ...illustrationProps
 }: DockButtonProps) {
@@ -29,8 +27,9 @@ export function DockButton({
       aria-label={label}
       aria-busy={illustrationProps.pulsing}
       accessibilityHint={hint}
-      disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={() => {
+        onPress();
+      }}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <DockIllustration {...illustrationProps} />
@@ -49,6 +48,14 @@ export function DockButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", alignSelf: "center", gap: spacing.md },
+  button: {
+    flexGrow: 1,
+    alignItems: "center",
+    alignSelf: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.base,
+    paddingBottom: spacing.sm,
+  },
   pressed: { opacity: 0.85, transform: [{ scale: 0.97 }] },
 });

@@ -19,23 +19,25 @@ const GLYPH_PATHS = {
   check: "M-21 2l14 14l28-31",
 };
 
+/** Fits a drawing with the dock's coordinates into the center of the parent. */
+export const DOCK_SVG_PROPS = {
+  width: "100%",
+  height: "100%",
+  viewBox: "-117 -117 234 234",
+};
+
 export interface DockDiscProps {
   /** Indigo for blocking, amber for waking, grey while no dock is paired. */
   tone?: keyof typeof dockColors;
   glyph?: keyof typeof GLYPH_PATHS;
-  size: number;
 }
 
-/** The dock without its halos, which `size` leaves room for. */
-export function DockDisc({
-  tone = "primary",
-  glyph = "waves",
-  size,
-}: DockDiscProps) {
+/** The dock without its halos, for which it leaves a margin. Fills its parent. */
+export function DockDisc({ tone = "primary", glyph = "waves" }: DockDiscProps) {
   const gradientId = useId();
   const colors = dockColors[tone];
   return (
-    <Svg width={size} height={size} viewBox="-117 -117 234 234">
+    <Svg testID={`dock-${glyph}`} {...DOCK_SVG_PROPS}>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
           <Stop offset={0} stopColor={colors.highlight} />

@@ -8,26 +8,25 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
+import Svg, { Circle } from "react-native-svg";
 
-import { DockDisc, type DockDiscProps } from "./DockDisc";
+import { DOCK_SVG_PROPS, DockDisc, type DockDiscProps } from "./DockDisc";
 import { dockColors } from "./theme/colors";
-import { radius } from "./theme/spacing";
 
 const PULSE_TIMING = { duration: 900, easing: Easing.inOut(Easing.sin) };
 
 interface HaloProps {
   color: string;
-  /** The resting diameter, as a fraction of the illustration's size. */
-  scale: number;
+  radius: number;
   opacity: number;
   pulsing: boolean;
 }
 
-function Halo({ color, scale, opacity, pulsing }: HaloProps) {
+function Halo({ color, radius, opacity, pulsing }: HaloProps) {
   const phase = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({
     opacity: opacity * (1 + 0.7 * phase.get()),
-    transform: [{ scale: scale * (1 - 0.1 * phase.get()) }],
+    transform: [{ scale: 1 - 0.1 * phase.get() }],
   }));
 
   useEffect(() => {
@@ -39,13 +38,18 @@ function Halo({ color, scale, opacity, pulsing }: HaloProps) {
   }, [phase, pulsing]);
 
   return (
-    <Animated.View
-      style={[styles.halo, { backgroundColor: color }, pulseStyle]}
-    />
+    <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
+      <Svg {...DOCK_SVG_PROPS}>
+        <Circle r={radius} fill={color} />
+      </Svg>
+    </Animated.View>
   );
 }
 
-export interface DockIllustrationProps extends Partial<DockDiscProps> {
+export interface DockIllustrationProps extends DockDiscProps {
+  size?: number;
+  /** Lets it take the free height of a column, from `minSize` up to `size`. */
+  minSize?: number;
   pulsing?: boolean;
 }
 
@@ -54,6 +58,7 @@ export function DockIllustration({
   tone = "primary",
   glyph,
   size = 234,
+  minSize,
   pulsing = false,
 }: DockIllustrationProps) {
   const isMotionReduced = useReducedMotion();
@@ -62,16 +67,22 @@ export function DockIllustration({
     pulsing: pulsing && !isMotionReduced,
   };
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Halo {...haloProps} scale={1} opacity={0.08} />
-      <Halo {...haloProps} scale={0.82} opacity={0.14} />
-      <View>
-        <DockDisc tone={tone} glyph={glyph} size={size} />
+    <View
+      aria-hidden
+      style={[
+        { width: size, minHeight: minSize ?? size, maxHeight: size },
+        minSize !== undefined && styles.grow,
+      ]}
+    >
+      <Halo {...haloProps} radius={117} opacity={0.08} />
+      <Halo {...haloProps} radius={96} opacity={0.14} />
+      <View style={StyleSheet.absoluteFill}>
+        <DockDisc tone={tone} glyph={glyph} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: { position: "absolute", inset: 0, borderRadius: radius.pill },
+  grow: { flexGrow: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
+import { Headline } from "./Headline";
 import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
 import { Column } from "./layout";
@@ -33,16 +33,7 @@ export function EmptyState({
       <Column align="center" gap="base">
         {illustration ??
           (icon && <IconCircle icon={icon} tone={tone} size={80} />)}
-        <Column gap="xs">
-          <AppText centered role="heading" variant="headline">
-            {title}
-          </AppText>
-          {message ? (
-            <AppText centered color="onSurfaceVariant">
-              {message}
-            </AppText>
-          ) : null}
-        </Column>
+        <Headline title={title} message={message} />
       </Column>
       {action && <Button {...action} />}
     </Column>

@@ -7,6 +7,7 @@ import { Divider } from "./Divider";
 import { ErrorText } from "./ErrorText";
 import { Column } from "./layout";
 import { CARD_PADDING, spacing } from "./theme/spacing";
+import { useAppTheme } from "./theme/theme";
 
 export function SectionHeader({ title }: { title: string }) {
   return (
@@ -26,6 +27,8 @@ interface ListSectionProps {
   header?: string;
   footer?: string;
   error?: string;
+  /** Sets the rows off from a dialog, which has the color of a card. */
+  inDialog?: boolean;
 }
 
 export function ListSection({
@@ -33,12 +36,17 @@ export function ListSection({
   header,
   footer,
   error,
+  inDialog,
 }: ListSectionProps) {
+  const { colors } = useAppTheme();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Column gap="sm">
       {header ? <SectionHeader title={header} /> : null}
-      <Card padded={false}>
+      <Card
+        padded={false}
+        style={inDialog && { backgroundColor: colors.background }}
+      >
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider inset={CARD_PADDING} />}

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { useEffect } from "react";
+import type { ViewProps } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,31 +10,25 @@ import Animated, {
 const OFFSETS = [-10, 10, -7, 7, -3, 0];
 const STEP_DURATION_MS = 55;
 
-interface ShakeProps {
-  /** Each increase shakes the children once. */
+interface ShakeProps extends Pick<ViewProps, "children" | "style"> {
+  /** Each new value above 0 shakes the children once. */
   shakeCount: number;
-  children: ReactNode;
 }
 
-export function Shake({ shakeCount, children }: ShakeProps) {
+export function Shake({ shakeCount, children, style }: ShakeProps) {
   const offset = useSharedValue(0);
-  const previousCount = useRef(shakeCount);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
 
   useEffect(() => {
-    if (shakeCount > previousCount.current) {
-      offset.set(
-        withSequence(
-          ...OFFSETS.map((target) =>
-            withTiming(target, { duration: STEP_DURATION_MS }),
-          ),
-        ),
+    if (shakeCount > 0) {
+      const steps = OFFSETS.map((target) =>
+        withTiming(target, { duration: STEP_DURATION_MS }),
       );
+      offset.set(withSequence(...steps));
     }
-    previousCount.current = shakeCount;
   }, [offset, shakeCount]);
 
-  return <Animated.View style={offsetStyle}>{children}</Animated.View>;
+  return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
 }

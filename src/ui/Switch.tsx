@@ -46,7 +46,9 @@ export function Switch({
       aria-label={accessibilityLabel}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => void onValueChange(!value)}
+      onPress={() => {
+        onValueChange(!value);
+      }}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <SwitchIndicator value={value} disabled={disabled} />

@@ -4,7 +4,7 @@ import { AppText } from "./AppText";
 import { ErrorText } from "./ErrorText";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./layout";
-import { LIST_ROW_HEIGHT } from "./ListRow";
+import { LIST_ROW_HEIGHT, ListRow } from "./ListRow";
 import { CARD_PADDING, spacing } from "./theme/spacing";
 import { ThemedTextInput, type ThemedTextInputProps } from "./ThemedTextInput";
 
@@ -12,6 +12,7 @@ interface TextInputRowProps extends ThemedTextInputProps {
   label: string;
   icon?: IconName;
   error?: string;
+  disabled?: boolean;
 }
 
 /** A row of a ListSection whose value is edited in place. */
@@ -19,8 +20,14 @@ export function TextInputRow({
   label,
   icon,
   error,
+  disabled,
   ...inputProps
 }: TextInputRowProps) {
+  if (disabled) {
+    return (
+      <ListRow disabled icon={icon} title={label} value={inputProps.value} />
+    );
+  }
   return (
     <View style={styles.container}>
       <Row gap="md">

@@ -36,7 +36,9 @@ export function Touchable({
       borderless
       role={role}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={() => {
+        onPress();
+      }}
       rippleColor={colors.pressedOverlay}
       underlayColor={colors.pressedOverlay}
       style={[

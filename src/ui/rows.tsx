@@ -17,7 +17,7 @@ export function NavigationRow(
       <Icon name="chevron-right" size={20} />
     </View>
   );
-  return <ListRow {...rowProps} indicator={chevron} />;
+  return <ListRow {...rowProps} indicator={!rowProps.disabled && chevron} />;
 }
 
 export function ActionRow({

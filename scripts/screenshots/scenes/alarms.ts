@@ -61,6 +61,11 @@ export const scenes: Scene[] = [
   { name: "empty", prepare: pressButtons() },
   { name: "skipped", options, prepare: pressButtons("Skip next") },
   {
+    name: "already-up",
+    options: { ...options, now: "2027-01-12 05:50" },
+    prepare: pressButtons(),
+  },
+  {
     name: "swiped",
     options,
     async prepare(phone) {
@@ -92,6 +97,23 @@ export const scenes: Scene[] = [
     name: "editor-edit-lock",
     options: { now, state: { ...state, settings: { editLock: 480 } } },
     prepare: pressButtons("Morning run"),
+  },
+  {
+    name: "scan-first",
+    options: { now, state: { ...state, settings: { editLock: 480 } } },
+    async prepare(phone) {
+      await phone.advanceTo("22:45");
+      await pressButtons("Skip next")(phone);
+    },
+  },
+  {
+    name: "discard",
+    options,
+    async prepare(phone) {
+      await pressButtons("Morning run")(phone);
+      await phone.screen.getByLabel("Label").fill("Swim");
+      await phone.pressButtons("Cancel");
+    },
   },
   {
     name: "sound-picker",

@@ -107,6 +107,26 @@ export const scenes: Scene[] = [
       await phone.presentTag("Hall");
     },
   },
+  {
+    name: "storage-unreadable",
+    options: { now: "22:42", state: { ...state, unreadableKeys: ["docks"] } },
+  },
+  {
+    name: "scan-accepted",
+    options: evening,
+    async prepare(phone) {
+      await pressButton(phone, "Tap dock");
+      await phone.presentTag("Hall");
+    },
+  },
+  {
+    name: "scan-rejected",
+    options: evening,
+    async prepare(phone) {
+      await pressButton(phone, "Tap dock");
+      await phone.presentTag("Desk");
+    },
+  },
   { name: "block", options: scheduledBlock },
   {
     name: "block-refused",

@@ -1,5 +1,7 @@
 import type { PreviewPhone } from "../../../test/e2e/support/PreviewPhone";
 import {
+  buildActiveSession,
+  buildGroup,
   buildOccurrence,
   buildPassUse,
   type StateOverrides,
@@ -16,6 +18,11 @@ function createOptions(state: StateOverrides = {}) {
     },
   };
 }
+
+const blockState = {
+  blockGroups: [buildGroup()],
+  activeState: { sessions: [buildActiveSession()] },
+};
 
 function openPassConfirm(phone: PreviewPhone) {
   return phone.screen.getByRole("button", { name: "Emergency pass" }).click();
@@ -49,6 +56,16 @@ export const scenes: Scene[] = [
   {
     name: "exhausted",
     options: createOptions({ settings: { passAllowance: 1 } }),
+    prepare: openPassConfirm,
+  },
+  {
+    name: "block",
+    options: createOptions(blockState),
+    prepare: openPassConfirm,
+  },
+  {
+    name: "block-exhausted",
+    options: createOptions({ ...blockState, settings: { passAllowance: 1 } }),
     prepare: openPassConfirm,
   },
   {

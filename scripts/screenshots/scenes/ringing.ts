@@ -58,6 +58,14 @@ export const scenes: Scene[] = [
     prepare: scanHall,
   },
   {
+    name: "wrong-dock",
+    options: createOptions(),
+    async prepare(phone) {
+      await pressScan(phone);
+      await phone.presentTag("Desk");
+    },
+  },
+  {
     name: "reader-unsupported",
     options: { ...createOptions(), settings: { isNfcSupported: false } },
     prepare: pressScan,

@@ -6,21 +6,23 @@ import {
   getSwitch,
   pressButton,
   pressCheckbox,
-  pressDialogButton,
 } from "../../support/controls";
 import { saveDockName } from "../../support/docksScreen";
 import {
+  buildAlarmOptions,
   openAlarms,
   openNewAlarm,
   openStoredAlarm,
-  withAlarm,
 } from "./support";
 
-const hallOnly = withAlarm(
+const hallOnly = buildAlarmOptions(
   { acceptedDockIds: ["hall"] },
   { state: { docks: [hallDock, deskDock] } },
 );
-const editLocked = withAlarm({}, { state: { settings: { editLock: 60 } } });
+const editLocked = buildAlarmOptions(
+  {},
+  { state: { settings: { editLock: 60 } } },
+);
 
 test("a new alarm requires the dock while one is paired", async () => {
   await openNewAlarm();
@@ -81,7 +83,7 @@ test("cancelling the dock choice keeps the accepted docks", async () => {
   await pressButton(/^Accepted docks/);
   await pressCheckbox("Any paired dock");
 
-  await pressDialogButton("Accepted docks", "Cancel");
+  await pressButton("Cancel");
 
   expect(getButton("Accepted docks, Hall")).toBeOnTheScreen();
 });

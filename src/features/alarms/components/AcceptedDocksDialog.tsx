@@ -55,9 +55,11 @@ export function AcceptedDocksDialog({
       ]}
     >
       <ListSection
+        inDialog
         error={isEmpty ? t("alarms.acceptedDocks.required") : undefined}
       >
         <ChoiceRow
+          role="checkbox"
           title={t("alarms.acceptedDocks.any")}
           checked={acceptsAny}
           onPress={selectAnyDock}

@@ -77,11 +77,11 @@ export function AlarmCard({ alarm, actions, onPress }: AlarmCardProps) {
             name: action.name,
             label: action.label,
           }))}
-          onAccessibilityAction={({ nativeEvent }) =>
+          onAccessibilityAction={({ nativeEvent }) => {
             swipeActions
               .find((action) => action.name === nativeEvent.actionName)
-              ?.onPress()
-          }
+              ?.onPress();
+          }}
           // The release that ends a swipe is not a press.
           onPress={() => !isSwiped && onPress()}
           cornerControl={

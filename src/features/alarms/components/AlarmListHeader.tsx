@@ -23,7 +23,7 @@ function NextAlarmCountdown({ nextFireAt }: { nextFireAt?: number }) {
   return (
     <AppText color="onSurfaceVariant" style={styles.countdown}>
       {nextFireAt === undefined
-        ? t("alarms.allOff")
+        ? t("alarms.allOff.title")
         : t("alarms.nextRingsIn", {
             duration: formatRemainingTime(nextFireAt - now.epochMs),
           })}

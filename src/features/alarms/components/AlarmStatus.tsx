@@ -1,114 +1,93 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { AlreadyUpButton } from "../../../components/AlreadyUpButton";
+import { canDismissEarly } from "../../../core/alarms/earlyDismissal";
 import { canSkipNext } from "../../../core/alarms/skipNext";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
 import { useFormatters } from "../../../hooks/useFormatters";
 import type { Alarm } from "../../../models/Alarm";
-import { Button, type ButtonAction } from "../../../ui/Button";
 import { Divider } from "../../../ui/Divider";
-import type { IconName } from "../../../ui/Icon";
-import { IconLabel } from "../../../ui/IconLabel";
-import { Row } from "../../../ui/layout";
-import type { ColorName } from "../../../ui/theme/colors";
-import {
-  CARD_PADDING,
-  MIN_TOUCH_SIZE,
-  spacing,
-} from "../../../ui/theme/spacing";
+import { StatusRow, type StatusRowProps } from "../../../ui/StatusRow";
+import { CARD_PADDING } from "../../../ui/theme/spacing";
 import type { AlarmActions } from "../hooks/useAlarmActions";
 import { LOCK_ICONS, useAlarmLock } from "../hooks/useAlarmLock";
-
-interface StatusRowProps {
-  icon: IconName;
-  label: string;
-  color?: ColorName;
-  action?: ButtonAction;
-}
-
-function StatusRow({ action, ...labelProps }: StatusRowProps) {
-  return (
-    <>
-      <Divider inset={CARD_PADDING} />
-      <Row justify="space-between" style={styles.row}>
-        <Row shrink style={styles.label}>
-          <IconLabel {...labelProps} />
-        </Row>
-        {action && <Button variant="text" {...action} />}
-      </Row>
-    </>
-  );
-}
 
 interface AlarmStatusProps {
   alarm: Alarm;
   actions: AlarmActions;
 }
 
-/** The last line of a card: a skip, a lock, or a firing within 24 hours. */
+/** The footer of a card. It shows a skip, a lock, or a firing that is due soon. */
 export function AlarmStatus({ alarm, actions }: AlarmStatusProps) {
   const { t } = useTranslation();
   const { formatTimeAndDay } = useFormatters();
   const now = useCurrentInstant(millisecondsInMinute);
   const lock = useAlarmLock(alarm);
 
-  if (alarm.skippedOccurrenceAt !== null) {
-    const timeAndDay = formatTimeAndDay(alarm.skippedOccurrenceAt, now);
-    return alarm.earlyDismissal ? (
-      <StatusRow
-        icon="check-circle"
-        color="success"
-        label={t("alarms.card.alreadyUp", { timeAndDay })}
-      />
-    ) : (
-      <StatusRow
-        icon="skip-next"
-        color="wake"
-        label={t("alarms.card.skipped", { timeAndDay })}
-        action={{
-          label: t("alarms.card.undo"),
-          accessibilityLabel: t("alarms.card.undoSkip"),
-          onPress: () => actions.undoSkip(alarm),
-        }}
-      />
-    );
+  function getSkipStatus(skippedAt: number): StatusRowProps {
+    const timeAndDay = formatTimeAndDay(skippedAt, now);
+    return alarm.earlyDismissal
+      ? {
+          icon: "check-circle",
+          color: "success",
+          label: t("alarms.card.alreadyUp", { timeAndDay }),
+        }
+      : {
+          icon: "skip-next",
+          color: "wake",
+          label: t("alarms.card.skipped", { timeAndDay }),
+          action: {
+            label: t("alarms.card.undo"),
+            accessibilityLabel: t("alarms.card.undoSkip"),
+            onPress: () => actions.undoSkip(alarm),
+          },
+        };
   }
 
-  const skipAction = {
-    label: t("alarms.card.skipNext"),
-    onPress: () => actions.skipNext(alarm),
-  };
-  if (lock) {
-    return (
-      <StatusRow
-        icon={LOCK_ICONS[lock]}
-        color="primary"
-        label={t(`alarms.lock.${lock}.title`)}
-        action={
-          lock === "editLock" && canSkipNext(alarm) ? skipAction : undefined
-        }
-      />
-    );
+  function getStatus(): StatusRowProps | null {
+    const { skippedOccurrenceAt, nextFireAt } = alarm;
+    if (skippedOccurrenceAt !== null) {
+      return getSkipStatus(skippedOccurrenceAt);
+    }
+    const action =
+      canSkipNext(alarm) && lock !== "sleepBlock"
+        ? {
+            label: t("alarms.card.skipNext"),
+            onPress: () => actions.skipNext(alarm),
+          }
+        : undefined;
+    if (lock) {
+      const label = t(`alarms.lock.${lock}.title`);
+      return { icon: LOCK_ICONS[lock], color: "primary", label, action };
+    }
+    const isDueSoon =
+      nextFireAt !== null && nextFireAt - now.epochMs <= millisecondsInDay;
+    if (isDueSoon && (action || canDismissEarly(alarm, now.epochMs))) {
+      const timeAndDay = formatTimeAndDay(nextFireAt, now);
+      const label = t("alarms.card.upcoming", { timeAndDay });
+      return { icon: "bell-outline", label, action };
+    }
+    return null;
   }
-  return canSkipNext(alarm) &&
-    alarm.nextFireAt - now.epochMs <= millisecondsInDay ? (
-    <StatusRow
-      icon="bell-outline"
-      label={t("alarms.card.upcoming", {
-        timeAndDay: formatTimeAndDay(alarm.nextFireAt, now),
-      })}
-      action={skipAction}
-    />
-  ) : null;
+
+  const status = getStatus();
+  return (
+    status && (
+      <View style={styles.footer}>
+        <Divider />
+        <StatusRow {...status} />
+        <AlreadyUpButton
+          alarm={alarm}
+          nowMs={now.epochMs}
+          onPress={actions.dismissAlarmEarly}
+        />
+      </View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({
-  // The button's own padding completes the right margin.
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: CARD_PADDING,
-    paddingRight: spacing.sm,
-  },
-  label: { paddingVertical: spacing.md },
+  footer: { paddingHorizontal: CARD_PADDING },
 });

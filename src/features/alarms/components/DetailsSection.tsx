@@ -6,7 +6,6 @@ import { importedSoundsAtom } from "../../../atoms/stateAtoms";
 import { formatFieldError } from "../../../core/i18n/formatRefusal";
 import { resolveSound } from "../../../core/sounds/builtInSounds";
 import type { AlarmInput } from "../../../models/Alarm";
-import { ListRow } from "../../../ui/ListRow";
 import { ListSection } from "../../../ui/ListSection";
 import { NavigationRow, SwitchRow } from "../../../ui/rows";
 import { TextInputRow } from "../../../ui/TextInputRow";
@@ -30,24 +29,16 @@ export function DetailsSection({
   const { field, fieldState } = useController({ control, name: "label" });
   return (
     <ListSection>
-      {disabled ? (
-        <ListRow
-          disabled
-          icon="label-outline"
-          title={t("alarms.editor.label")}
-          value={draft.label}
-        />
-      ) : (
-        <TextInputRow
-          ref={field.ref}
-          icon="label-outline"
-          label={t("alarms.editor.label")}
-          placeholder={t("alarms.untitled")}
-          value={field.value}
-          error={formatFieldError(fieldState.error)}
-          onChangeText={field.onChange}
-        />
-      )}
+      <TextInputRow
+        ref={field.ref}
+        icon="label-outline"
+        label={t("alarms.editor.label")}
+        placeholder={t("alarms.untitled")}
+        value={field.value}
+        error={formatFieldError(fieldState.error)}
+        disabled={disabled}
+        onChangeText={field.onChange}
+      />
       <NavigationRow
         icon="music-note"
         title={t("alarms.editor.sound")}

@@ -1,5 +1,4 @@
 import { useStore } from "jotai";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as createId } from "uuid";
 
@@ -17,14 +16,16 @@ import {
   skipNextOccurrence,
   undoSkip,
 } from "../../../core/commands/occurrenceCommands";
+import { getMinuteOfDay } from "../../../core/time/getNextOccurrence";
 import { readCurrentInstant } from "../../../core/time/readCurrentInstant";
 import { useAsyncDialog } from "../../../hooks/useAsyncDialog";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDependencies } from "../../../hooks/useDependencies";
+import { useEarlyDismissal } from "../../../hooks/useEarlyDismissal";
 import { useExclusiveTask } from "../../../hooks/useExclusiveTask";
+import { useFormatters } from "../../../hooks/useFormatters";
 import type { Alarm, AlarmInput } from "../../../models/Alarm";
 import { findById } from "../../../models/StoredState";
-import { DeleteAlarmDialog } from "../components/DeleteAlarmDialog";
 
 const ALARM_PERMISSIONS = ["notifications", "systemAlarms"] as const;
 
@@ -40,8 +41,9 @@ export function useAlarmActions(onComplete?: () => void) {
   const { appLifecycle, clock } = useDependencies();
   const { runCommand, commandDialog } = useCommand();
   const { showDialog, dialog } = useAsyncDialog();
+  const { dismissAlarmEarly, earlyDismissalDialog } = useEarlyDismissal();
   const { runTask } = useExclusiveTask();
-  const [alarmToDelete, setAlarmToDelete] = useState<Alarm>();
+  const { formatMinuteOfDay } = useFormatters();
 
   async function requestPermissions() {
     for (const name of ALARM_PERMISSIONS) {
@@ -107,9 +109,20 @@ export function useAlarmActions(onComplete?: () => void) {
     await runWithConfirmation(alarmId, setAlarmEnabled(alarmId, enabled));
   }
 
-  async function confirmDeletion(alarmId: string) {
-    setAlarmToDelete(undefined);
-    if (await runCommand(deleteAlarm(alarmId))) {
+  async function requestDeletion(alarm: Alarm) {
+    const isConfirmed = await showDialog({
+      destructive: true,
+      icon: "trash-can-outline",
+      tone: "error",
+      title: t("alarms.delete.title"),
+      message: t("alarms.delete.message", {
+        label: alarm.label || t("alarms.untitled"),
+        time: formatMinuteOfDay(getMinuteOfDay(alarm)),
+      }),
+      confirmLabel: t("common.delete"),
+      cancelLabel: t("common.cancel"),
+    });
+    if (isConfirmed && (await runCommand(deleteAlarm(alarm.id)))) {
       onComplete?.();
     }
   }
@@ -121,20 +134,15 @@ export function useAlarmActions(onComplete?: () => void) {
     skipNext: ({ id }: Alarm) => runCommand(skipNextOccurrence(id)),
     undoSkip: ({ id }: Alarm) =>
       runTask(() => runWithConfirmation(id, undoSkip(id))),
-    requestDeletion: (alarm: Alarm) => setAlarmToDelete(alarm),
+    dismissAlarmEarly,
+    requestDeletion,
   };
 
   const actionDialogs = (
     <>
       {dialog}
       {commandDialog}
-      {alarmToDelete && (
-        <DeleteAlarmDialog
-          alarm={alarmToDelete}
-          onConfirm={() => confirmDeletion(alarmToDelete.id)}
-          onCancel={() => setAlarmToDelete(undefined)}
-        />
-      )}
+      {earlyDismissalDialog}
     </>
   );
 

@@ -35,7 +35,11 @@ export function AlarmsScreen() {
         illustration={<SunriseIllustration />}
         title={t("alarms.empty.title")}
         message={t("alarms.empty.message")}
-        action={{ label: t("alarms.add"), icon: "plus", onPress: addAlarm }}
+        action={{
+          label: t("alarms.empty.action"),
+          icon: "plus",
+          onPress: addAlarm,
+        }}
       />
     </Card>
   );
@@ -50,7 +54,7 @@ export function AlarmsScreen() {
           <IconButton
             icon="plus"
             variant="primary"
-            accessibilityLabel={t("alarms.add")}
+            accessibilityLabel={t("alarms.empty.action")}
             disabled={alarms.length >= MAX_ALARM_COUNT}
             onPress={addAlarm}
           />

@@ -26,16 +26,16 @@ export function GroupDetailsSection({ disabled }: { disabled: boolean }) {
 
   return (
     <ListSection>
-        <TextInputRow
-          ref={nameField.ref}
-          icon="label-outline"
-          label={t("blocks.editor.name")}
-          placeholder={t("blocks.editor.namePlaceholder")}
-          value={nameField.value}
-          error={formatFieldError(nameState.error)}
-          disabled={disabled}
-          onChangeText={nameField.onChange}
-        />
+      <TextInputRow
+        ref={nameField.ref}
+        icon="label-outline"
+        label={t("blocks.editor.name")}
+        placeholder={t("blocks.editor.namePlaceholder")}
+        value={nameField.value}
+        error={formatFieldError(nameState.error)}
+        disabled={disabled}
+        onChangeText={nameField.onChange}
+      />
       <SelectionRow disabled={disabled} />
       <DockSwitchRow
         title={t("blocks.editor.requireDock")}

@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { millisecondsInMinute } from "date-fns/constants";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { permissionsAtom } from "../../../atoms/deviceAtoms";
-import { storedStateAtom } from "../../../atoms/stateAtoms";
 import type { Command } from "../../../core/commands/Command";
 import {
   blockWithDock,
@@ -15,22 +13,20 @@ import { getDockAction } from "../../../core/docks/getDockAction";
 import { useCommand } from "../../../hooks/useCommand";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
 import { usePermissionFix } from "../../../hooks/usePermissionFix";
+import { useStoredState } from "../../../hooks/useStoredState";
+import { useTransientValue } from "../../../hooks/useTransientValue";
 import { DockButton } from "../../../ui/DockButton";
-import { Column } from "../../../ui/layout";
-import { spacing } from "../../../ui/theme/spacing";
+import { useAnnouncement } from "../../../ui/useAnnouncement";
 import { useDockCaption } from "../hooks/useDockCaption";
-import { useTransientValue } from "../hooks/useTransientValue";
 
-const CHECK_MARK_DURATION_MS = 1500;
-const MIN_DOCK_SIZE = 140;
-const MAX_DOCK_SIZE = 234;
+/** Includes the seconds for which the NFC sheet is still closing above it. */
+const CHECK_MARK_DURATION_MS = 4000;
+const MIN_DOCK_SIZE = 128;
 
-/** `reservedHeight` is the height, in points, of the rest of the screen. */
-export function HomeDockButton({ reservedHeight }: { reservedHeight: number }) {
+export function HomeDockButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height: windowHeight } = useWindowDimensions();
-  const state = useAtomValue(storedStateAtom);
+  const state = useStoredState();
   const permissions = useAtomValue(permissionsAtom);
   const now = useCurrentInstant(millisecondsInMinute);
   const createFixAction = usePermissionFix();
@@ -43,6 +39,7 @@ export function HomeDockButton({ reservedHeight }: { reservedHeight: number }) {
   const isAvailable =
     permissions.dockReadingSupported && action.kind !== "unreadable";
   const idleGlyph = action.kind === "unblock" ? "unlock" : "waves";
+  useAnnouncement(hasSucceeded ? t("home.dock.accepted") : undefined);
 
   async function runScan(command: Command) {
     if (await runCommand(command)) {
@@ -68,7 +65,7 @@ export function HomeDockButton({ reservedHeight }: { reservedHeight: number }) {
   }
 
   return (
-    <Column grow justify="center" style={styles.container}>
+    <>
       <DockButton
         label={t("home.dock.label")}
         hint={
@@ -78,18 +75,11 @@ export function HomeDockButton({ reservedHeight }: { reservedHeight: number }) {
         }
         tone={isAvailable && action.kind !== "pairDock" ? "primary" : "neutral"}
         glyph={hasSucceeded ? "check" : idleGlyph}
-        size={Math.min(
-          MAX_DOCK_SIZE,
-          Math.max(MIN_DOCK_SIZE, windowHeight - reservedHeight),
-        )}
+        minSize={MIN_DOCK_SIZE}
         pulsing={isScanning}
         onPress={performAction}
       />
       {commandDialog}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.base, paddingBottom: spacing.xs },
-});

@@ -64,5 +64,5 @@ export function NextAlarmCard({ alarm, onDismissEarly }: NextAlarmProps) {
 const styles = StyleSheet.create({
   header: { marginVertical: spacing.xs },
   // The 44-point rows of the footer bring their own vertical padding.
-  footer: { marginBottom: -spacing.md },
+  footer: { marginTop: -spacing.xs, marginBottom: -spacing.base },
 });

@@ -1,9 +1,7 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { storedStateAtom } from "../../../atoms/stateAtoms";
-import { canDismissEarly } from "../../../core/alarms/earlyDismissal";
+import { AlreadyUpButton } from "../../../components/AlreadyUpButton";
 import type { ScheduledAlarm } from "../../../core/alarms/occurrences";
 import { findNextSleepBlock } from "../../../core/blocks/sleepStatus";
 import { refreshState } from "../../../core/commands/lifecycleCommands";
@@ -14,13 +12,12 @@ import {
 import { useCommand } from "../../../hooks/useCommand";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { usePermissionFix } from "../../../hooks/usePermissionFix";
+import { useStoredState } from "../../../hooks/useStoredState";
 import { AppText } from "../../../ui/AppText";
-import { Button } from "../../../ui/Button";
-import { DOCK_ICON } from "../../../ui/Icon";
 import { Column } from "../../../ui/layout";
+import { StatusRow } from "../../../ui/StatusRow";
 import { spacing } from "../../../ui/theme/spacing";
 import type { NextAlarmStatus } from "../hooks/useNextAlarmStatus";
-import { DetailRow } from "./DetailRow";
 
 const READINESS_STYLES = {
   ready: { icon: "check-circle", color: "success" },
@@ -45,11 +42,7 @@ export function NextAlarmDetails({
   const { formatCountdown, formatTimeAndDay } = useFormatters();
   const { runCommand, commandDialog } = useCommand();
   const createFixAction = usePermissionFix();
-  const sleepBlock = findNextSleepBlock(
-    useAtomValue(storedStateAtom),
-    alarm,
-    now,
-  );
+  const sleepBlock = findNextSleepBlock(useStoredState(), alarm, now);
   const readinessText = t(`home.readiness.${readiness}`);
 
   function fixProblem() {
@@ -77,13 +70,13 @@ export function NextAlarmDetails({
 
   return (
     <Column>
-      <DetailRow
+      <StatusRow
         {...READINESS_STYLES[readiness]}
         label={readinessText}
         action={hasProblem ? fixAction : testAction}
       />
       {readiness === "mutedWhenSilent" && testAction && (
-        <DetailRow
+        <StatusRow
           icon="bell-ring-outline"
           label={t("home.testAlarm.prompt")}
           action={testAction}
@@ -91,7 +84,7 @@ export function NextAlarmDetails({
       )}
       {testFiringAt !== null && (
         <>
-          <DetailRow
+          <StatusRow
             icon="bell-ring"
             color="wake"
             label={t("home.testAlarm.countdown", {
@@ -102,13 +95,13 @@ export function NextAlarmDetails({
               onPress: () => runCommand(cancelTestAlarm()),
             }}
           />
-          <AppText variant="secondary" style={styles.lastItem}>
+          <AppText variant="secondary" style={styles.hint}>
             {t("home.testAlarm.hint")}
           </AppText>
         </>
       )}
       {sleepBlock && (
-        <DetailRow
+        <StatusRow
           icon="shield-moon"
           color="primary"
           label={t("home.nextAlarm.sleepBlock", {
@@ -117,21 +110,16 @@ export function NextAlarmDetails({
           })}
         />
       )}
-      {canDismissEarly(alarm, now.epochMs) && (
-        <Button
-          size="small"
-          icon={DOCK_ICON}
-          label={t("home.alreadyUp.action")}
-          accessibilityHint={t("home.alreadyUp.hint")}
-          onPress={onDismissEarly}
-          style={styles.lastItem}
-        />
-      )}
+      <AlreadyUpButton
+        alarm={alarm}
+        nowMs={now.epochMs}
+        onPress={onDismissEarly}
+      />
       {commandDialog}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  lastItem: { marginBottom: spacing.md },
+  hint: { marginBottom: spacing.md },
 });

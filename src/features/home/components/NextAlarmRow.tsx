@@ -33,7 +33,7 @@ export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
       return t(`home.readiness.${readiness}`);
     }
     return canDismissEarly(alarm, now.epochMs)
-      ? t("home.alreadyUp.rowSubtitle")
+      ? t("home.nextAlarm.alreadyUpPrompt")
       : description;
   }
 

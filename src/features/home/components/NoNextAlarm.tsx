@@ -8,7 +8,7 @@ import { EmptyState } from "../../../ui/EmptyState";
 import { ShortcutCard } from "../../../ui/ShortcutCard";
 import { SunriseIllustration } from "../../../ui/SunriseIllustration";
 
-/** Stands in for the next alarm when there is no alarm, or every alarm is off. */
+/** Replaces the next alarm when there is no alarm, or every alarm is off. */
 export function NoNextAlarm({ isCollapsed }: { isCollapsed: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,9 +20,9 @@ export function NoNextAlarm({ isCollapsed }: { isCollapsed: boolean }) {
     return null;
   }
 
-  const textKey = hasAlarms ? "alarmsOff" : "noAlarms";
-  const title = t(`home.${textKey}.title`);
-  const label = t(`home.${textKey}.action`);
+  const textKey = hasAlarms ? "allOff" : "empty";
+  const title = t(`alarms.${textKey}.title`);
+  const label = t(`alarms.${textKey}.action`);
   const icon = hasAlarms ? "alarm" : "plus";
   const onPress = () =>
     hasAlarms
@@ -42,7 +42,7 @@ export function NoNextAlarm({ isCollapsed }: { isCollapsed: boolean }) {
       <EmptyState
         illustration={<SunriseIllustration />}
         title={title}
-        message={t(`home.${textKey}.message`)}
+        message={t(`alarms.${textKey}.message`)}
         action={{ label, icon, onPress }}
       />
     </Card>

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { PassBalance } from "../../../core/passes/passBalance";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { AppText } from "../../../ui/AppText";
+import { Headline } from "../../../ui/Headline";
 import { Icon } from "../../../ui/Icon";
 import { Column, Row } from "../../../ui/layout";
 
@@ -58,12 +58,7 @@ export function PassSummary({
   return (
     <Column gap="xs">
       {!compact && <Tickets {...balance} />}
-      <AppText centered role="heading" variant="headline">
-        {title}
-      </AppText>
-      <AppText centered color="onSurfaceVariant">
-        {message}
-      </AppText>
+      <Headline title={title} message={message} />
     </Column>
   );
 }

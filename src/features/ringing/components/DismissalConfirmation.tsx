@@ -11,11 +11,11 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { AppText } from "../../../ui/AppText";
 import { DockIllustration } from "../../../ui/DockIllustration";
 import { Figure } from "../../../ui/Figure";
-import { GradientScreen } from "../../../ui/GradientScreen";
 import { IconLabel } from "../../../ui/IconLabel";
 import { Column } from "../../../ui/layout";
 import { spacing } from "../../../ui/theme/spacing";
 import { useAnnouncement } from "../../../ui/useAnnouncement";
+import { GradientScreen } from "./GradientScreen";
 
 /** Includes the seconds for which the NFC sheet is still closing above it. */
 const DISPLAY_DURATION_MS = 6_000;

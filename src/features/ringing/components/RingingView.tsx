@@ -11,13 +11,15 @@ import { getOccurrenceTitle } from "../../../core/sync/occurrenceText";
 import type { Occurrence } from "../../../models/Occurrence";
 import { AppText } from "../../../ui/AppText";
 import { Button } from "../../../ui/Button";
-import { GradientScreen } from "../../../ui/GradientScreen";
+import { DockIllustration } from "../../../ui/DockIllustration";
 import { DOCK_ICON } from "../../../ui/Icon";
 import { Column } from "../../../ui/layout";
+import { Shake } from "../../../ui/Shake";
 import { spacing } from "../../../ui/theme/spacing";
+import { useAnnouncement } from "../../../ui/useAnnouncement";
 import { useRingingScan } from "../hooks/useRingingScan";
+import { GradientScreen } from "./GradientScreen";
 import { RingingClock } from "./RingingClock";
-import { RingingIllustration } from "./RingingIllustration";
 import { RingingPrompt } from "./RingingPrompt";
 import { ScanOutcomeBanner } from "./ScanOutcomeBanner";
 
@@ -36,6 +38,8 @@ export function RingingView({
   const runCommand = useSetAtom(runCommandAtom);
   const { startScan, isScanning, outcome, failureCount } = useRingingScan();
   const { requireDock } = primaryOccurrence;
+  const title = getOccurrenceTitle(primaryOccurrence);
+  useAnnouncement(title);
 
   const mainAction = requireDock
     ? {
@@ -68,7 +72,7 @@ export function RingingView({
       <Column>
         <RingingClock />
         <AppText centered role="heading" variant="headline" weight="medium">
-          {getOccurrenceTitle(primaryOccurrence)}
+          {title}
         </AppText>
         {otherOccurrences.length > 0 && (
           <AppText centered numberOfLines={2}>
@@ -78,10 +82,15 @@ export function RingingView({
           </AppText>
         )}
       </Column>
-      <RingingIllustration
-        requireDock={requireDock}
-        shakeCount={failureCount}
-      />
+      <Shake shakeCount={failureCount} style={styles.illustration}>
+        <DockIllustration
+          pulsing
+          tone="wake"
+          glyph={requireDock ? "waves" : "sun"}
+          minSize={96}
+          size={276}
+        />
+      </Shake>
       <RingingPrompt occurrence={primaryOccurrence} />
     </GradientScreen>
   );
@@ -90,5 +99,6 @@ export function RingingView({
 const styles = StyleSheet.create({
   // Takes a small share of the free height; the illustration takes the rest.
   top: { flexGrow: 0.18, paddingTop: spacing.sm },
+  illustration: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
   footer: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
 });

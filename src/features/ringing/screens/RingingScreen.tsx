@@ -1,11 +1,11 @@
 import { useAtom, useAtomValue } from "jotai";
 import { useCallback, useEffect } from "react";
 
+import { dismissalSummaryAtom } from "../../../atoms/dismissalSummaryAtom";
 import { ringingOccurrencesAtom } from "../../../atoms/stateAtoms";
 import { selectPrimary } from "../../../core/alarms/occurrences";
 import { DismissalConfirmation } from "../components/DismissalConfirmation";
 import { RingingView } from "../components/RingingView";
-import { dismissalSummaryAtom } from "../dismissalSummaryAtom";
 
 export function RingingScreen() {
   const occurrences = useAtomValue(ringingOccurrencesAtom);

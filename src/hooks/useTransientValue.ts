@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useDependencies } from "../../../hooks/useDependencies";
+import { useDependencies } from "./useDependencies";
 
 /** A state that resets to undefined `durationMs` after it is set. */
 export function useTransientValue<Value>(durationMs: number) {

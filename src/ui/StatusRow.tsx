@@ -1,19 +1,19 @@
 import type { ComponentProps } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "../../../ui/AppText";
-import type { ButtonAction } from "../../../ui/Button";
-import { IconLabel } from "../../../ui/IconLabel";
-import { Row } from "../../../ui/layout";
-import { MIN_TOUCH_SIZE, radius, spacing } from "../../../ui/theme/spacing";
-import { Touchable } from "../../../ui/Touchable";
+import { AppText } from "./AppText";
+import type { ButtonAction } from "./Button";
+import { IconLabel } from "./IconLabel";
+import { Row } from "./layout";
+import { MIN_TOUCH_SIZE, radius, spacing } from "./theme/spacing";
+import { Touchable } from "./Touchable";
 
-interface DetailRowProps extends ComponentProps<typeof IconLabel> {
+export interface StatusRowProps extends ComponentProps<typeof IconLabel> {
   action?: Pick<ButtonAction, "label" | "accessibilityLabel" | "onPress">;
 }
 
-/** One fact about the next alarm, with an optional link. */
-export function DetailRow({ action, ...labelProps }: DetailRowProps) {
+/** One line of status in a card, with an optional link. */
+export function StatusRow({ action, ...labelProps }: StatusRowProps) {
   return (
     <Row justify="space-between" gap="none" style={styles.row}>
       <Row shrink style={styles.label}>
