@@ -16,7 +16,10 @@ module.exports = {
     enableGlobally: true,
     doNotFake: ["hrtime", "nextTick", "queueMicrotask", "setImmediate"],
   },
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also transforms the modules that
+  // React Native loads lazily.
+  testTimeout: 180_000,
   collectCoverageFrom: ["src/**/*.{ts,tsx}"],
   coverageReporters: ["text-summary", "lcov"],
+  coverageThreshold: { global: { lines: 95, branches: 90 } },
 };

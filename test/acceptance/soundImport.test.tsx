@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { importFile, openSoundLibrary } from "../features/sounds/support";
-import { buildFile } from "../support/builders";
+import { buildFile } from "../support/buildFile";
 import { loadSoundFixture } from "../support/soundFixtures";
 
 test("check 10: a sound that is too long is rejected", async () => {

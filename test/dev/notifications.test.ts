@@ -65,7 +65,7 @@ test("nothing is delivered while notifications are denied", async () => {
   expect(phone.state.notifications.delivered).toEqual([]);
 });
 
-test("the open app hears of a delivery one second late", async () => {
+test("the open app is notified of a delivery one second late", async () => {
   const { phone, notificationScheduler, clock } = await openFakes();
   const eventTimes = [];
   notificationScheduler.onDeliveredOrPressed(() =>

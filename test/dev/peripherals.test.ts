@@ -1,6 +1,7 @@
 import { SCAN_TIMEOUT_MS } from "../../src/core/platform/DockReader";
 import { DEFAULT_SOUND } from "../../src/core/sounds/builtInSounds";
-import { buildFile, hallDock } from "../support/builders";
+import { hallDock } from "../support/builders";
+import { buildFile } from "../support/buildFile";
 import { toEpochMs } from "../support/time";
 import { openFakes } from "./phoneFixtures";
 

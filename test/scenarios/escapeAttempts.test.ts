@@ -8,9 +8,11 @@ import { SECOND_MS, toEpochMs } from "../support/time";
 
 const state = { alarms: [buildAlarm()] };
 
-test("an alarm is audible after a force quit in silent mode", async () => {
+test("an alarm is audible after a force quit at night in silent mode", async () => {
+  const savedAt = toEpochMs("2027-01-10 23:00");
   const { phone } = await startClosedPhone({
-    state,
+    now: savedAt,
+    state: { alarms: [buildAlarm({ savedAt })] },
     settings: { isSilent: true },
   });
 

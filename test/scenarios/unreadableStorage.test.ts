@@ -20,7 +20,7 @@ import { startClosedPhone } from "../support/startHeadlessPhone";
 const ALL_KEYS = [...LAUNCH_KEYS, ...HISTORY_KEYS];
 
 /** Returns a closed phone that holds an alarm and a shield, and cannot read `keys`. */
-async function breakStorage(keys, now = "05:00") {
+async function startWithUnreadableKeys(keys, now = "05:00") {
   const result = await startClosedPhone({
     state: {
       alarms: [buildAlarm()],
@@ -37,7 +37,7 @@ describe.each([[ALL_KEYS], ...ALL_KEYS.map((key) => [[key]])])(
   "a launch that cannot read %j",
   (keys) => {
     test("cancels no pending alarm", async () => {
-      const { phone } = await breakStorage(keys);
+      const { phone } = await startWithUnreadableKeys(keys);
       const { registered } = structuredClone(phone.state.systemAlarms);
       const { pending } = structuredClone(phone.state.notifications);
 
@@ -48,7 +48,7 @@ describe.each([[ALL_KEYS], ...ALL_KEYS.map((key) => [[key]])])(
     });
 
     test("clears no shield", async () => {
-      const { phone } = await breakStorage(keys);
+      const { phone } = await startWithUnreadableKeys(keys);
 
       await phone.openApp();
 
@@ -56,7 +56,7 @@ describe.each([[ALL_KEYS], ...ALL_KEYS.map((key) => [[key]])])(
     });
 
     test("overwrites no unreadable value", async () => {
-      const { phone } = await breakStorage(keys, "07:00");
+      const { phone } = await startWithUnreadableKeys(keys, "07:00");
       const readRawValues = () => keys.map((key) => phone.storage.entries[key]);
       const expectedValues = readRawValues();
 
@@ -68,7 +68,7 @@ describe.each([[ALL_KEYS], ...ALL_KEYS.map((key) => [[key]])])(
 );
 
 test("unreadable docks lift no dock requirement", async () => {
-  const { phone, app } = await breakStorage(["docks"], "06:01");
+  const { phone, app } = await startWithUnreadableKeys(["docks"], "06:01");
   await phone.openApp();
 
   await app.runCommand(stopRinging());
@@ -77,7 +77,7 @@ test("unreadable docks lift no dock requirement", async () => {
 });
 
 test("unreadable pass uses grant no pass", async () => {
-  const { phone, app } = await breakStorage(["passUses"], "06:01");
+  const { phone, app } = await startWithUnreadableKeys(["passUses"], "06:01");
   await phone.openApp();
 
   expect(await app.runCommand(spendPass({ kind: "ringing" }, "Hotel"))).toEqual(
@@ -86,7 +86,7 @@ test("unreadable pass uses grant no pass", async () => {
 });
 
 test("an edit of unreadable alarms is refused", async () => {
-  const { phone, app } = await breakStorage(["alarms"]);
+  const { phone, app } = await startWithUnreadableKeys(["alarms"]);
   await phone.openApp();
 
   expect(await app.runCommand(saveAlarm(buildAlarm({ id: "new" })))).toEqual({
@@ -95,7 +95,10 @@ test("an edit of unreadable alarms is refused", async () => {
 });
 
 test("a scan silences an alarm that fired while activeState is unreadable", async () => {
-  const { phone, runWithScan } = await breakStorage(["activeState"], "06:01");
+  const { phone, runWithScan } = await startWithUnreadableKeys(
+    ["activeState"],
+    "06:01",
+  );
   await phone.openApp();
 
   await runWithScan(dismissWithDock(), hallDock);
@@ -105,7 +108,7 @@ test("a scan silences an alarm that fired while activeState is unreadable", asyn
 });
 
 test("a successful retry saves what ended while activeState was unreadable", async () => {
-  const { phone, app, runWithScan } = await breakStorage(
+  const { phone, app, runWithScan } = await startWithUnreadableKeys(
     ["activeState"],
     "06:01",
   );
@@ -121,7 +124,10 @@ test("a successful retry saves what ended while activeState was unreadable", asy
 });
 
 test("unreadable history keeps an ended record in activeState", async () => {
-  const { phone, runWithScan } = await breakStorage(["wakeEvents"], "06:01");
+  const { phone, runWithScan } = await startWithUnreadableKeys(
+    ["wakeEvents"],
+    "06:01",
+  );
   await phone.openApp();
 
   await runWithScan(dismissWithDock(), hallDock);
@@ -131,7 +137,7 @@ test("unreadable history keeps an ended record in activeState", async () => {
 
 describe("starting over with a corrupt value", () => {
   async function resetCorruptKey(key, { canWrite = true } = {}) {
-    const { phone, app } = await breakStorage([]);
+    const { phone, app } = await startWithUnreadableKeys([]);
     phone.storage.entries[key] = "{corrupt";
     await phone.openApp();
     phone.faults.failingCalls = canWrite ? [] : ["keyValueStore.setMany"];

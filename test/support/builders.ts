@@ -1,4 +1,3 @@
-import type { SimulatedFile } from "../../dev/phone/PhoneState";
 import { SAMPLE_TAG_UIDS } from "../../dev/phone/sampleTags";
 import { createSelection } from "../../dev/phone/selections";
 import { DEFAULT_SOUND } from "../../src/core/sounds/builtInSounds";
@@ -208,21 +207,6 @@ export function buildSound(overrides: Partial<Sound> = {}): Sound {
     fileUri: `${id}.mp3`,
     durationSec: 12,
     builtIn: false,
-    ...overrides,
-  };
-}
-
-/** An answer for the document picker. */
-export function buildFile(
-  overrides: Partial<SimulatedFile> = {},
-): SimulatedFile {
-  const actualSizeBytes = overrides.sizeBytes ?? 200_000;
-  return {
-    uri: "file:///Inbox/Birds.mp3",
-    name: "Birds.mp3",
-    sizeBytes: actualSizeBytes,
-    actualSizeBytes,
-    durationSec: 12,
     ...overrides,
   };
 }

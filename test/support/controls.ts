@@ -5,7 +5,6 @@ import {
   fireEvent,
   screen,
   userEvent,
-  within,
 } from "@testing-library/react-native";
 
 type AccessibleName = string | RegExp;
@@ -35,12 +34,6 @@ export async function pressButtons(...names: AccessibleName[]) {
   for (const name of names) {
     await pressButton(name);
   }
-}
-
-/** For a button whose name also occurs on the screen behind the dialog. */
-export function pressDialogButton(dialogTitle: string, name: AccessibleName) {
-  const dialog = within(screen.getByLabelText(dialogTitle));
-  return pressElement(dialog.getByRole("button", { name }));
 }
 
 export function pressSwitch(name: AccessibleName) {

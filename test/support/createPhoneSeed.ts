@@ -6,7 +6,8 @@ import {
 } from "../../dev/phone/PhoneState";
 import { getAlertFileName } from "../../src/core/sounds/builtInSounds";
 import { serializeEntries } from "../../src/core/storage/storageFormat";
-import { buildFile, buildState, type StateOverrides } from "./builders";
+import { buildState, type StateOverrides } from "./builders";
+import { buildFile } from "./buildFile";
 import { type TimeInput, toZonedInstant } from "./time";
 
 export interface PhoneOptions {

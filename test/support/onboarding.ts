@@ -1,6 +1,6 @@
 import type { Dock } from "../../src/models/Dock";
 import type { PermissionName } from "../../src/models/Permissions";
-import { enterText, pressButtons } from "./controls";
+import { enterText, pressButton, pressButtons } from "./controls";
 import type { RenderedPhone } from "./renderApp";
 
 const ALLOW_BUTTON_NAMES = {
@@ -30,10 +30,10 @@ export async function completeOnboarding(
   await pressButtons("Continue", "Continue");
   await pressButtons(...permissionButtonNames, "Continue");
   if (!dock) {
-    await pressButtons("Not now");
+    await pressButton("Not now");
     return;
   }
-  await pressButtons("Pair a dock");
+  await pressButton("Pair a dock");
   await phone.presentTag(dock.tagUid);
   await enterText("Dock name", dock.name);
   await pressButtons("Save", "Get started");

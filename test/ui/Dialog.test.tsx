@@ -4,7 +4,7 @@ import { useState } from "react";
 
 import { Button } from "../../src/ui/Button";
 import { Dialog } from "../../src/ui/Dialog";
-import { getButton, pressButtons } from "../support/controls";
+import { getButton, pressButton, pressButtons } from "../support/controls";
 import { renderWithTheme } from "./renderWithTheme";
 
 const Stack = createNativeStackNavigator();
@@ -41,7 +41,7 @@ beforeEach(() =>
 );
 
 test("an open dialog hides the screen's controls from VoiceOver", async () => {
-  await pressButtons("Open");
+  await pressButton("Open");
 
   expect(screen.queryByRole("button", { name: "Open" })).toBeNull();
 });

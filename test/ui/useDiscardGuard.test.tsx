@@ -51,7 +51,7 @@ test("Discard leaves an edited form", async () => {
   expect(screen.queryByText("Editor")).not.toBeOnTheScreen();
 });
 
-test("saving leaves without a question", async () => {
+test("saving leaves without a confirmation", async () => {
   await pressButton("Save");
 
   expect(getButton("Edit")).toBeOnTheScreen();

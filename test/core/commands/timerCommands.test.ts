@@ -91,7 +91,16 @@ test("a clock set back does not lengthen a timer", async () => {
   expect(app.state.activeState.sessions[0].plannedEnd).toBe(toEpochMs("03:25"));
 });
 
-test("a timer that rings lifts its shield and returns after the system Stop", async () => {
+test("a timer that rings lifts its shield at its end", async () => {
+  const { phone } = await startWithTimer({ ringAtEnd: true });
+  await phone.closeApp();
+
+  await phone.advanceTo("05:25");
+
+  expect(phone.isAppShielded("Chatter")).toBe(false);
+});
+
+test("a timer that rings returns after the system Stop", async () => {
   const { phone } = await startWithTimer({ ringAtEnd: true });
   await phone.closeApp();
   await phone.advanceTo("05:25");
@@ -99,7 +108,6 @@ test("a timer that rings lifts its shield and returns after the system Stop", as
   await phone.pressSystemStop();
   await phone.advanceBy(15_000);
 
-  expect(phone.isAppShielded("Chatter")).toBe(false);
   expect(phone.isAudible("systemAlarm")).toBe(true);
 });
 

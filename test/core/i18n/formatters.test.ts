@@ -22,10 +22,7 @@ import {
   formatDayMask,
   formatWeekday,
 } from "../../../src/core/i18n/formatWeekdays";
-
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
-const HOUR = 60 * MINUTE;
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../support/time";
 
 // Already Tuesday in UTC.
 const mondayEvening = {
@@ -69,29 +66,29 @@ describe("time of day", () => {
 
 describe("durations", () => {
   test.each([
-    [-SECOND, "0 s"],
-    [72 * SECOND, "1 min 12 s"],
+    [-SECOND_MS, "0 s"],
+    [72 * SECOND_MS, "1 min 12 s"],
     [59_600, "1 min"],
-    [8 * HOUR + 5 * SECOND, "8 h"],
-    [51 * HOUR + MINUTE, "2 d 3 h"],
+    [8 * HOUR_MS + 5 * SECOND_MS, "8 h"],
+    [51 * HOUR_MS + MINUTE_MS, "2 d 3 h"],
   ])("a duration of %i ms reads %s", (durationMs, expected) => {
     expect(formatDuration(durationMs)).toBe(expected);
   });
 
   test.each([
-    [-MINUTE, "0 min"],
+    [-MINUTE_MS, "0 min"],
     [1, "1 min"],
-    [HOUR - SECOND, "1 h"],
-    [7 * HOUR + 47 * MINUTE + SECOND, "7 h 48 min"],
+    [HOUR_MS - SECOND_MS, "1 h"],
+    [7 * HOUR_MS + 47 * MINUTE_MS + SECOND_MS, "7 h 48 min"],
   ])("%i ms remaining rounds up to %s", (remainingMs, expected) => {
     expect(formatRemainingTime(remainingMs)).toBe(expected);
   });
 
   test.each([
-    [-SECOND, "0:00"],
+    [-SECOND_MS, "0:00"],
     [1, "0:01"],
-    [17 * MINUTE + 32 * SECOND, "17:32"],
-    [65 * MINUTE, "1:05:00"],
+    [17 * MINUTE_MS + 32 * SECOND_MS, "17:32"],
+    [65 * MINUTE_MS, "1:05:00"],
   ])("a countdown of %i ms reads %s", (remainingMs, expected) => {
     expect(formatCountdown(remainingMs)).toBe(expected);
   });

@@ -112,7 +112,7 @@ describe("an accepted file", () => {
   });
 });
 
-describe("a rejected file leaves nothing behind", () => {
+describe("a rejected file leaves no stored file", () => {
   async function expectRejection({ runImport, storedFiles }, rejection) {
     expect(await runImport()).toEqual({ rejection });
     expect([...storedFiles]).toEqual([]);

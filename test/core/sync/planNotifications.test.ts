@@ -7,7 +7,11 @@ import {
 } from "../../support/builders";
 import { DAY_MS, HOUR_MS, toEpochMs, toZonedInstant } from "../../support/time";
 
-function planFor(stateOverrides, permissionOverrides = {}, now = "05:00") {
+function planNotificationsFor(
+  stateOverrides,
+  permissionOverrides = {},
+  now = "05:00",
+) {
   return planNotifications({
     state: buildState(stateOverrides),
     now: toZonedInstant(now),
@@ -27,7 +31,9 @@ const fiftyAlarms = Array.from({ length: 50 }, (_, minute) =>
 );
 
 test("alerts every 30 seconds for 5 minutes, then every minute to the missed deadline", () => {
-  const notifications = planFor({ alarms: [buildAlarm({ repeatDays: 0 })] });
+  const notifications = planNotificationsFor({
+    alarms: [buildAlarm({ repeatDays: 0 })],
+  });
 
   const offsetsSec = listInstants(notifications).map(
     (epochMs) => (epochMs - toEpochMs("06:00")) / 1000,
@@ -39,7 +45,9 @@ test("alerts every 30 seconds for 5 minutes, then every minute to the missed dea
 });
 
 test("gives each occurrence of the next 7 days its first alert", () => {
-  const instants = listInstants(planFor({ alarms: [buildAlarm()] }));
+  const instants = listInstants(
+    planNotificationsFor({ alarms: [buildAlarm()] }),
+  );
 
   expect(instants).toEqual(
     expect.arrayContaining(
@@ -53,7 +61,9 @@ test("gives each occurrence of the next 7 days its first alert", () => {
 test.each(["granted", "denied"])(
   "plans 64 for 50 daily alarms with system alarms %s",
   (systemAlarms) => {
-    expect(planFor({ alarms: fiftyAlarms }, { systemAlarms })).toHaveLength(64);
+    expect(
+      planNotificationsFor({ alarms: fiftyAlarms }, { systemAlarms }),
+    ).toHaveLength(64);
   },
 );
 
@@ -63,13 +73,13 @@ test("plans one chain for alarms at the same time", () => {
     buildAlarm({ repeatDays: 0 }),
   ];
 
-  expect(planFor({ alarms })).toHaveLength(35);
+  expect(planNotificationsFor({ alarms })).toHaveLength(35);
 });
 
 test("extends the chain of a ringing alarm to its moved deadline", () => {
   const occurrence = buildOccurrence({ lastInteractionAt: toEpochMs("06:20") });
 
-  const notifications = planFor(
+  const notifications = planNotificationsFor(
     { activeState: { ringingOccurrences: [occurrence] } },
     {},
     "06:20",
@@ -85,7 +95,7 @@ test("keeps a slot for the end of a timer when alarms fill the budget", () => {
     plannedEnd: toEpochMs("05:25"),
   });
 
-  const notifications = planFor({
+  const notifications = planNotificationsFor({
     alarms: fiftyAlarms,
     activeState: { sessions: [timer] },
   });
@@ -105,14 +115,20 @@ test.each([
   "with critical alerts granted %s, alerts are %s",
   (criticalAlertsGranted, interruptionLevel) => {
     expect(
-      planFor({ alarms: [buildAlarm()] }, { criticalAlertsGranted })[0],
+      planNotificationsFor(
+        { alarms: [buildAlarm()] },
+        { criticalAlertsGranted },
+      )[0],
     ).toMatchObject({ interruptionLevel });
   },
 );
 
 test("without system alarms, reminds on the evening before the plan runs out", () => {
   expect(
-    planFor({ alarms: [buildAlarm()] }, { systemAlarms: "denied" }).at(-1),
+    planNotificationsFor(
+      { alarms: [buildAlarm()] },
+      { systemAlarms: "denied" },
+    ).at(-1),
   ).toMatchObject({
     title: "Keep your alarms ringing",
     fireAtMs: toEpochMs("2027-01-17 19:00"),
@@ -120,7 +136,7 @@ test("without system alarms, reminds on the evening before the plan runs out", (
 });
 
 test("reminds an hour before the plan runs out if that evening has passed", () => {
-  const notifications = planFor(
+  const notifications = planNotificationsFor(
     { alarms: fiftyAlarms },
     { systemAlarms: "denied" },
   );

@@ -12,16 +12,12 @@ import { openTab } from "../../support/openTab";
 import { renderApp } from "../../support/renderApp";
 import { openNewAlarm, openStoredAlarm } from "./support";
 
-function typeLabel(text: string) {
-  return enterText("Label", text);
-}
-
 test("Save stores the fields of a new alarm", async () => {
   const phone = await openNewAlarm();
   await phone.pickTime(18, 45);
   await pressCheckbox("Monday");
   await pressCheckbox("Friday");
-  await typeLabel("  Swim ");
+  await enterText("Label", "  Swim ");
   await pressSwitch("Volume ramp");
   await pressSwitch("Require dock");
 
@@ -43,7 +39,7 @@ test("Save stores the fields of a new alarm", async () => {
 test("Save returns to the Alarms tab when the editor was opened from Home", async () => {
   await renderApp();
   await pressButton("Add alarm");
-  await typeLabel("Swim");
+  await enterText("Label", "Swim");
 
   await pressButton("Save");
 
@@ -52,7 +48,7 @@ test("Save returns to the Alarms tab when the editor was opened from Home", asyn
 
 test("Save replaces the edited alarm", async () => {
   const phone = await openStoredAlarm();
-  await typeLabel("Swim");
+  await enterText("Label", "Swim");
 
   await pressButton("Save");
 
@@ -83,7 +79,7 @@ test.each([
   [41, 0],
 ])("a label of %i characters saves %i alarms", async (length, alarmCount) => {
   const phone = await openNewAlarm();
-  await typeLabel("a".repeat(length));
+  await enterText("Label", "a".repeat(length));
 
   await pressButton("Save");
 
@@ -93,7 +89,7 @@ test.each([
 test("a 41-character label shows its error and keeps the text", async () => {
   await openNewAlarm();
 
-  await typeLabel("a".repeat(41));
+  await enterText("Label", "a".repeat(41));
 
   expect(screen.getByText("Use 40 characters or fewer.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Label")).toHaveDisplayValue("a".repeat(41));
@@ -115,7 +111,7 @@ test("a double tap on Save adds one alarm", async () => {
 
 test("a failed write is reported and keeps the form", async () => {
   await openNewAlarm({ faults: { unwritableKeys: ["alarms"] } });
-  await typeLabel("Swim");
+  await enterText("Label", "Swim");
 
   await pressButton("Save");
   expect(screen.getByText(/That couldn’t be saved/)).toBeOnTheScreen();
@@ -144,7 +140,7 @@ test("Cancel asks before it discards a changed time", async () => {
 
 test("Delete alarm removes it and leaves an edited form without asking", async () => {
   await openStoredAlarm();
-  await typeLabel("Swim");
+  await enterText("Label", "Swim");
 
   await pressButton("Delete alarm");
   await pressButton("Delete");

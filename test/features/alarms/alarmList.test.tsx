@@ -4,7 +4,7 @@ import { MAX_ALARM_COUNT } from "../../../src/models/Alarm";
 import { buildAlarm, deskDock, hallDock } from "../../support/builders";
 import { getButton, pressButton, pressSwitch } from "../../support/controls";
 import { MINUTE_MS } from "../../support/time";
-import { openAlarms, performCardAction, withAlarm } from "./support";
+import { buildAlarmOptions, openAlarms, performCardAction } from "./support";
 
 test("without alarms the list shows its empty state", async () => {
   await openAlarms();
@@ -35,20 +35,23 @@ test.each([
   [["hall", "desk"], "2 docks"],
 ])("the badge of accepted docks %j reads %s", async (acceptedDockIds, text) => {
   await openAlarms(
-    withAlarm({ acceptedDockIds }, { state: { docks: [hallDock, deskDock] } }),
+    buildAlarmOptions(
+      { acceptedDockIds },
+      { state: { docks: [hallDock, deskDock] } },
+    ),
   );
 
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test("a plain alarm has no dock badge", async () => {
-  await openAlarms(withAlarm({ requireDock: false }));
+  await openAlarms(buildAlarmOptions({ requireDock: false }));
 
   expect(screen.queryByText("Any dock")).toBeNull();
 });
 
 test("the countdown to the next alarm follows the clock", async () => {
-  const phone = await openAlarms(withAlarm());
+  const phone = await openAlarms(buildAlarmOptions());
 
   await phone.advanceBy(12 * MINUTE_MS);
 
@@ -56,7 +59,7 @@ test("the countdown to the next alarm follows the clock", async () => {
 });
 
 test("the switch disables an alarm", async () => {
-  const phone = await openAlarms(withAlarm());
+  const phone = await openAlarms(buildAlarmOptions());
 
   await pressSwitch(/Morning run/);
 
@@ -65,7 +68,7 @@ test("the switch disables an alarm", async () => {
 });
 
 test("an alarm is deleted after a confirmation", async () => {
-  const phone = await openAlarms(withAlarm());
+  const phone = await openAlarms(buildAlarmOptions());
 
   await performCardAction("delete");
   await pressButton("Delete");
@@ -74,7 +77,7 @@ test("an alarm is deleted after a confirmation", async () => {
 });
 
 test("the delete accessibility action names the alarm first", async () => {
-  await openAlarms(withAlarm());
+  await openAlarms(buildAlarmOptions());
 
   await performCardAction("delete");
 
@@ -84,7 +87,7 @@ test("the delete accessibility action names the alarm first", async () => {
 });
 
 test("cancelling the confirmation keeps the alarm", async () => {
-  const phone = await openAlarms(withAlarm());
+  const phone = await openAlarms(buildAlarmOptions());
   await performCardAction("delete");
 
   await pressButton("Cancel");
@@ -111,7 +114,7 @@ test("unreadable alarms show the banner instead of the empty state", async () =>
 
 test("an alarm that iOS refuses shows the sync banner", async () => {
   await openAlarms(
-    withAlarm(
+    buildAlarmOptions(
       {},
       { faults: { failingCalls: ["systemAlarmScheduler.scheduleAlarm"] } },
     ),
@@ -120,7 +123,7 @@ test("an alarm that iOS refuses shows the sync banner", async () => {
   expect(screen.getByText("iOS couldn’t set an alarm")).toBeOnTheScreen();
 });
 
-test("the cog opens Settings", async () => {
+test("the header's button opens Settings", async () => {
   await openAlarms();
 
   await pressButton("Settings");

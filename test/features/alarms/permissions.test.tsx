@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { getSwitch, pressButton, pressSwitch } from "../../support/controls";
-import { openAlarms, openNewAlarm, withAlarm } from "./support";
+import { buildAlarmOptions, openAlarms, openNewAlarm } from "./support";
 
 const undetermined = {
   permissions: {
@@ -33,7 +33,9 @@ test("the first save asks for notifications, then system alarms", async () => {
 });
 
 test("enabling an alarm asks for its permissions first", async () => {
-  const phone = await openAlarms(withAlarm({ enabled: false }, undetermined));
+  const phone = await openAlarms(
+    buildAlarmOptions({ enabled: false }, undetermined),
+  );
 
   await pressSwitch(/Morning run/);
 
@@ -60,7 +62,7 @@ test("the saved-off dialog leads to iOS Settings", async () => {
 });
 
 test("with notifications denied an alarm cannot be enabled", async () => {
-  const phone = await openAlarms(withAlarm({ enabled: false }, denied));
+  const phone = await openAlarms(buildAlarmOptions({ enabled: false }, denied));
 
   await pressSwitch(/Morning run/);
 
@@ -77,13 +79,13 @@ test("denied notifications show a banner", async () => {
 });
 
 test("denied system alarms show a banner while an alarm is enabled", async () => {
-  await openAlarms(withAlarm({}, systemAlarmsDenied));
+  await openAlarms(buildAlarmOptions({}, systemAlarmsDenied));
 
   expect(screen.getByText(/Silent mode will mute/)).toBeOnTheScreen();
 });
 
 test("denied system alarms show no banner while every alarm is off", async () => {
-  await openAlarms(withAlarm({ enabled: false }, systemAlarmsDenied));
+  await openAlarms(buildAlarmOptions({ enabled: false }, systemAlarmsDenied));
 
   expect(screen.queryByText(/Silent mode will mute/)).toBeNull();
 });

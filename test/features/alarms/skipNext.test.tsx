@@ -4,10 +4,10 @@ import { WEEKEND_MASK } from "../../../src/core/time/weekdays";
 import { pressButton } from "../../support/controls";
 import { toEpochMs } from "../../support/time";
 import {
+  buildAlarmOptions,
   openAlarms,
   openStoredAlarm,
   performCardAction,
-  withAlarm,
 } from "./support";
 
 const skip = {
@@ -16,7 +16,7 @@ const skip = {
 };
 
 test("Skip next shows the skipped occurrence and the following one", async () => {
-  await openAlarms(withAlarm());
+  await openAlarms(buildAlarmOptions());
 
   await pressButton("Skip next");
 
@@ -25,7 +25,7 @@ test("Skip next shows the skipped occurrence and the following one", async () =>
 });
 
 test("Undo restores a skipped occurrence", async () => {
-  await openAlarms(withAlarm(skip));
+  await openAlarms(buildAlarmOptions(skip));
 
   await pressButton("Undo skip");
 
@@ -33,7 +33,9 @@ test("Undo restores a skipped occurrence", async () => {
 });
 
 test("an alarm more than a day away is skipped through its card action", async () => {
-  const phone = await openAlarms(withAlarm({ repeatDays: WEEKEND_MASK }));
+  const phone = await openAlarms(
+    buildAlarmOptions({ repeatDays: WEEKEND_MASK }),
+  );
 
   await performCardAction("skipNext");
   await phone.settle();
@@ -42,26 +44,26 @@ test("an alarm more than a day away is skipped through its card action", async (
 });
 
 test("a one-time alarm offers no skip", async () => {
-  await openAlarms(withAlarm({ repeatDays: 0 }));
+  await openAlarms(buildAlarmOptions({ repeatDays: 0 }));
 
   expect(screen.queryByRole("button", { name: "Skip next" })).toBeNull();
 });
 
 test("an early dismissal is shown without an undo", async () => {
-  await openAlarms(withAlarm({ ...skip, earlyDismissal: true }));
+  await openAlarms(buildAlarmOptions({ ...skip, earlyDismissal: true }));
 
   expect(screen.getByText(/^Already up/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Undo skip" })).toBeNull();
 });
 
 test("the editor counts down past a skipped occurrence", async () => {
-  await openStoredAlarm(withAlarm(skip));
+  await openStoredAlarm(buildAlarmOptions(skip));
 
   expect(screen.getByText("Rings in 1 d 1 h")).toBeOnTheScreen();
 });
 
 test("the editor ignores the skip once the time is changed", async () => {
-  const phone = await openStoredAlarm(withAlarm(skip));
+  const phone = await openStoredAlarm(buildAlarmOptions(skip));
 
   await phone.pickTime(6, 15);
 

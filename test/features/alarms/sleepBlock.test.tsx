@@ -5,12 +5,11 @@ import {
   getButton,
   getSwitch,
   pressButton,
-  pressDialogButton,
   pressRadio,
   pressSwitch,
 } from "../../support/controls";
 import { toEpochMs } from "../../support/time";
-import { openAlarms, openStoredAlarm, withAlarm } from "./support";
+import { buildAlarmOptions, openAlarms, openStoredAlarm } from "./support";
 
 const blockGroups = [buildGroup(), buildGroup({ id: "games", name: "Games" })];
 const sleepBlock = { groupId: "social", bedtimeMin: 22 * 60, extraMin: 0 };
@@ -23,9 +22,12 @@ async function turnOnSleepBlock() {
 }
 
 test.each([
-  ["Needs “Require dock”", withAlarm({ requireDock: false }, daytime)],
-  ["Choose repeat days to use this", withAlarm({ repeatDays: 0 }, nighttime)],
-  ["Create a group in Blocks to use this", withAlarm()],
+  ["Needs “Require dock”", buildAlarmOptions({ requireDock: false }, daytime)],
+  [
+    "Choose repeat days to use this",
+    buildAlarmOptions({ repeatDays: 0 }, nighttime),
+  ],
+  ["Create a group in Blocks to use this", buildAlarmOptions()],
 ])("an unavailable sleep block explains: %s", async (reason, options) => {
   await openStoredAlarm(options);
 
@@ -34,7 +36,7 @@ test.each([
 });
 
 test("Save stores the group, the bedtime and the extra minutes", async () => {
-  const phone = await openStoredAlarm(withAlarm({}, daytime));
+  const phone = await openStoredAlarm(buildAlarmOptions({}, daytime));
   await turnOnSleepBlock();
   await pressButton("Group, Social");
   await pressRadio("Games");
@@ -52,7 +54,9 @@ test("Save stores the group, the bedtime and the extra minutes", async () => {
 });
 
 test("the switch removes a sleep block", async () => {
-  const phone = await openStoredAlarm(withAlarm({ sleepBlock }, daytime));
+  const phone = await openStoredAlarm(
+    buildAlarmOptions({ sleepBlock }, daytime),
+  );
   await pressButton(/^Sleep block/);
   await pressSwitch("Sleep block");
   await pressButton("Back");
@@ -63,7 +67,9 @@ test("the switch removes a sleep block", async () => {
 });
 
 test("turning off Require dock turns off the sleep block", async () => {
-  const phone = await openStoredAlarm(withAlarm({ sleepBlock }, daytime));
+  const phone = await openStoredAlarm(
+    buildAlarmOptions({ sleepBlock }, daytime),
+  );
 
   await pressSwitch("Require dock");
   await pressButton("Save");
@@ -72,7 +78,7 @@ test("turning off Require dock turns off the sleep block", async () => {
 });
 
 test("a bedtime out of range shows its error", async () => {
-  const phone = await openStoredAlarm(withAlarm({}, daytime));
+  const phone = await openStoredAlarm(buildAlarmOptions({}, daytime));
   await turnOnSleepBlock();
 
   await phone.pickTime(5, 55);
@@ -101,19 +107,21 @@ test.each([
 ])(
   "after bedtime a save asks first, and %s sets shielded to %s",
   async (answer, isShielded) => {
-    const phone = await openStoredAlarm(withAlarm({}, nighttime));
+    const phone = await openStoredAlarm(buildAlarmOptions({}, nighttime));
     await turnOnSleepBlock();
     await pressButton("Back");
     await pressButton("Save");
 
-    await pressDialogButton("Block Social now?", answer);
+    await pressButton(answer);
 
     expect(phone.isAppShielded("Chatter")).toBe(isShielded);
   },
 );
 
 test("enabling an alarm after its bedtime asks first", async () => {
-  await openAlarms(withAlarm({ sleepBlock, enabled: false }, nighttime));
+  await openAlarms(
+    buildAlarmOptions({ sleepBlock, enabled: false }, nighttime),
+  );
 
   await pressSwitch(/Morning run/);
 
@@ -122,7 +130,7 @@ test("enabling an alarm after its bedtime asks first", async () => {
 
 test("undoing a skip after bedtime asks first", async () => {
   const phone = await openAlarms(
-    withAlarm({ sleepBlock, savedAt: toEpochMs("11:00") }, daytime),
+    buildAlarmOptions({ sleepBlock, savedAt: toEpochMs("11:00") }, daytime),
   );
   await pressButton("Skip next");
   await phone.advanceTo("23:00");
@@ -133,7 +141,7 @@ test("undoing a skip after bedtime asks first", async () => {
 });
 
 test("the editor is read-only during the sleep block", async () => {
-  await openStoredAlarm(withAlarm({ sleepBlock }, nighttime));
+  await openStoredAlarm(buildAlarmOptions({ sleepBlock }, nighttime));
 
   expect(screen.getByText("Sleep block is on")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Save|Delete/ })).toBeNull();
@@ -141,7 +149,7 @@ test("the editor is read-only during the sleep block", async () => {
 });
 
 test("the card's switch is refused during the sleep block", async () => {
-  await openAlarms(withAlarm({ sleepBlock }, nighttime));
+  await openAlarms(buildAlarmOptions({ sleepBlock }, nighttime));
 
   await pressSwitch(/Morning run/);
 

@@ -2,11 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { buildSound } from "../../support/builders";
 import { pressButton, pressRadio } from "../../support/controls";
-import { openStoredAlarm, withAlarm } from "./support";
+import { buildAlarmOptions, openStoredAlarm } from "./support";
 
 async function openSoundPicker() {
   const phone = await openStoredAlarm(
-    withAlarm({}, { state: { sounds: [buildSound()] } }),
+    buildAlarmOptions({}, { state: { sounds: [buildSound()] } }),
   );
   await pressButton("Sound, First Light");
   return phone;

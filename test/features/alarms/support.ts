@@ -8,7 +8,7 @@ import { openTab } from "../../support/openTab";
 import { renderApp } from "../../support/renderApp";
 
 /** Returns the options of a phone that holds the default alarm with `overrides`. */
-export function withAlarm(
+export function buildAlarmOptions(
   overrides: Partial<Alarm> = {},
   options: PhoneOptions = {},
 ): PhoneOptions {
@@ -30,7 +30,7 @@ export async function openNewAlarm(options?: PhoneOptions) {
   return phone;
 }
 
-export async function openStoredAlarm(options = withAlarm()) {
+export async function openStoredAlarm(options = buildAlarmOptions()) {
   const phone = await openAlarms(options);
   await pressButton(/^Morning run/);
   return phone;

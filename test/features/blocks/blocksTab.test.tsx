@@ -137,7 +137,7 @@ test("a denied Screen Time permission shows its banner", async () => {
   expect(screen.getByText("Screen Time access is off")).toBeOnTheScreen();
 });
 
-test("the cog opens Settings", async () => {
+test("the header's button opens Settings", async () => {
   await openBlocks();
 
   await pressButton("Settings");

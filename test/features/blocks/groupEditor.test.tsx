@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildActiveSession,
@@ -93,7 +93,7 @@ test("a failed write is reported and keeps the form", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Games");
 });
 
-test("Cancel leaves an unchanged form without a question", async () => {
+test("Cancel leaves an unchanged form without a confirmation", async () => {
   await openGroup({ state: { blockGroups } });
 
   await pressButton("Cancel");
@@ -125,13 +125,13 @@ test("a cancelled deletion keeps the group", async () => {
   const phone = await openGroup({ state: { blockGroups } });
 
   await pressButton("Delete group");
-  await fireEvent.press(screen.getAllByText("Cancel").at(-1)!);
+  await pressButton("Cancel");
 
   expect(screen.queryByText("Delete Social?")).not.toBeOnTheScreen();
   expect(phone.readStored("blockGroups")).toEqual(blockGroups);
 });
 
-test("the deletion dialog names what goes with the group", async () => {
+test("the deletion dialog names the records that depend on the group", async () => {
   const sleepBlock = { groupId: "social", bedtimeMin: 23 * 60, extraMin: 0 };
   await openGroup({
     state: {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildActiveSession,
@@ -44,7 +44,7 @@ test("a cancelled confirmation stores nothing and keeps the draft", async () => 
   });
 
   await saveDefaultSchedule();
-  await fireEvent.press(screen.getAllByText("Cancel").at(-1)!);
+  await pressButton("Cancel");
 
   expect(phone.readStored("schedules")).toEqual([]);
   expect(getButton("9:00 AM – 5:00 PM")).toBeOnTheScreen();

@@ -21,10 +21,6 @@ async function openSchedule(schedule = buildSchedule()) {
   return phone;
 }
 
-async function selectBound(name: RegExp) {
-  await pressRadio(name);
-}
-
 test("a new schedule is stored only when its group is saved", async () => {
   const phone = await openGroup({ state: { blockGroups } });
 
@@ -42,7 +38,7 @@ test("the wheel edits the selected bound", async () => {
   const phone = await openSchedule();
 
   await phone.pickTime(10, 15);
-  await selectBound(/^Until/);
+  await pressRadio(/^Until/);
   await phone.pickTime(18, 30);
   await pressButton("Done");
 

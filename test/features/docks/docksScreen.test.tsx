@@ -11,10 +11,6 @@ import { getButton, pressButton } from "../../support/controls";
 import { renderDocks, saveDockName } from "../../support/docksScreen";
 import { renderApp } from "../../support/renderApp";
 
-function getPairButton() {
-  return getButton("Pair new dock");
-}
-
 test("lists each dock with its pairing date", async () => {
   await renderDocks();
 
@@ -61,7 +57,7 @@ test("names the limit and disables pairing at 20 docks", async () => {
   await renderDocks({ state: { docks } });
 
   expect(screen.getByText(/up to 20 docks/)).toBeOnTheScreen();
-  expect(getPairButton()).toBeDisabled();
+  expect(getButton("Pair new dock")).toBeDisabled();
 });
 
 test("disables pairing on a phone without a tag reader", async () => {
@@ -70,7 +66,7 @@ test("disables pairing on a phone without a tag reader", async () => {
   expect(
     screen.getByText("This iPhone can’t read NFC tags."),
   ).toBeOnTheScreen();
-  expect(getPairButton()).toBeDisabled();
+  expect(getButton("Pair new dock")).toBeDisabled();
 });
 
 test("does not present unreadable docks as an empty list", async () => {

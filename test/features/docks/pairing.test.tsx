@@ -64,7 +64,7 @@ test("a busy reader is named as the cause", async () => {
   expect(screen.getByText(/^The tag reader is busy/)).toBeOnTheScreen();
 });
 
-test("giving up after a refused tag starts no further scan", async () => {
+test("cancelling after a refused tag starts no further scan", async () => {
   const phone = await renderDocks();
   await scanNewTag(phone, hallDock.tagUid);
 

@@ -19,7 +19,7 @@ test.each([
   expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
 });
 
-test("the cog opens Settings", async () => {
+test("the header's button opens Settings", async () => {
   await renderApp();
   await pressButton("Settings");
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();

@@ -40,9 +40,7 @@ test("a pending sync shows a check in progress instead of a failure", async () =
     state,
     faults: { failingCalls: ["systemAlarmScheduler.scheduleAlarm"] },
   });
-  jest
-    .spyOn(phone.dependencies!.systemAlarmScheduler, "getScheduledAlarms")
-    .mockReturnValue(new Promise(() => {}));
+  phone.faults.pendingCalls = ["systemAlarmScheduler.getScheduledAlarms"];
   await pressButton(/^Fix/);
   expect(screen.getByText("Checking with iOS…")).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { hallDock } from "../../support/builders";
-import { pressButtons } from "../../support/controls";
+import { pressButton, pressButtons } from "../../support/controls";
 import { completeOnboarding } from "../../support/onboarding";
 import { renderApp } from "../../support/renderApp";
 
@@ -31,7 +31,7 @@ test("a fresh install starts at the first step, without Back", async () => {
 test("Back returns to the previous step", async () => {
   await openStep(3);
 
-  await pressButtons("Back");
+  await pressButton("Back");
 
   expect(screen.getByLabelText("Step 2 of 7")).toBeOnTheScreen();
 });
@@ -75,12 +75,18 @@ test("a permission that is already granted says so and offers no skip", async ()
   expect(screen.queryByRole("button", { name: "Not now" })).toBeNull();
 });
 
-test("a refused permission says so and does not block the next step", async () => {
+test("a refused permission says so", async () => {
   await openStep(3, { settings: { promptAnswer: "denied" } });
 
-  await pressButtons("Allow notifications");
+  await pressButton("Allow notifications");
+
   expect(screen.getByText("Notifications aren’t allowed")).toBeOnTheScreen();
-  await pressButtons("Continue");
+});
+
+test("a refused permission does not block the next step", async () => {
+  await openStep(3, { settings: { promptAnswer: "denied" } });
+
+  await pressButtons("Allow notifications", "Continue");
 
   expect(screen.getByLabelText("Step 4 of 7")).toBeOnTheScreen();
 });
@@ -88,7 +94,7 @@ test("a refused permission says so and does not block the next step", async () =
 test("a refused permission can be granted in iOS Settings", async () => {
   const phone = await openStep(3, { permissions: { notifications: "denied" } });
 
-  await pressButtons("Open Settings");
+  await pressButton("Open Settings");
   await phone.setPermission("notifications", "granted");
   await phone.openApp();
 
@@ -108,7 +114,7 @@ test("a permission request that fails can still be skipped", async () => {
 test("skipping dock reading leads to Home", async () => {
   await openStep(6);
 
-  await pressButtons("Not now");
+  await pressButton("Not now");
 
   expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
 });
@@ -117,7 +123,7 @@ test("a phone without NFC is told so and gets no pairing offer", async () => {
   await openStep(6, { settings: { isNfcSupported: false } });
   expect(screen.getByText("This iPhone can’t read docks")).toBeOnTheScreen();
 
-  await pressButtons("Get started");
+  await pressButton("Get started");
 
   expect(screen.getByText("No alarms yet")).toBeOnTheScreen();
 });
@@ -135,7 +141,7 @@ test("the last step pairs a dock", async () => {
 test("a failed write is reported and can be retried", async () => {
   const phone = await openStep(7);
   phone.faults.unwritableKeys = ["settings"];
-  await pressButtons("Not now");
+  await pressButton("Not now");
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
 
   phone.faults.unwritableKeys = [];

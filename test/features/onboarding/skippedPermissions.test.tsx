@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButtons } from "../../support/controls";
+import { pressButton, pressButtons } from "../../support/controls";
 import { completeOnboarding } from "../../support/onboarding";
 import { openTab } from "../../support/openTab";
 import { renderApp } from "../../support/renderApp";
@@ -54,7 +54,7 @@ test("a skipped permission's banner leads to the system prompt", async () => {
   const phone = await skipPermission("notifications");
   await openTab("Alarms");
 
-  await pressButtons("Allow");
+  await pressButton("Allow");
 
   expect(phone.state.permissions.notifications).toBe("granted");
 });

@@ -94,10 +94,6 @@ test("the keyboard does not interrupt the hold", async () => {
 });
 
 describe("with assistive technology", () => {
-  function getCancelButton() {
-    return getButton("Cancel countdown");
-  }
-
   test.each(["accessibilityTap", "accessibilityAction"])(
     "%s spends the pass after ten seconds without a hold",
     async (eventName) => {
@@ -118,7 +114,7 @@ describe("with assistive technology", () => {
       const phone = await renderWithReason();
       await fireEvent(getHoldButton(), "accessibilityTap");
 
-      await fireEvent(getCancelButton(), eventName);
+      await fireEvent(getButton("Cancel countdown"), eventName);
       await phone.advanceBy(10 * SECOND_MS);
 
       expect(phone.readStored("passUses")).toEqual([]);

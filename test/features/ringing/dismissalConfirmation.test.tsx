@@ -49,7 +49,7 @@ test("a tap leads to Home after a launch into Ringing", async () => {
   expect(getButton("Settings")).toBeOnTheScreen();
 });
 
-test("a new alarm replaces it for good", async () => {
+test("a new alarm replaces it permanently", async () => {
   const nextAlarm = buildAlarm({ id: "next", minute: 1, requireDock: false });
   const phone = await renderRingingApp({ alarms: [hallAlarm, nextAlarm] });
   await phone.advanceTo("06:00:59");

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { hallDock } from "../../support/builders";
 import { getButton, pressButton } from "../../support/controls";
@@ -16,15 +16,25 @@ async function renderWithCorruptDocks() {
   return { phone, validDocks };
 }
 
-test("unreadable docks show the banner, lift no requirement and are not overwritten", async () => {
-  const { phone } = await renderWithCorruptDocks();
+test("unreadable docks show the banner", async () => {
+  await renderWithCorruptDocks();
 
   expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+});
+
+test("unreadable docks do not lift the dock requirement", async () => {
+  await renderWithCorruptDocks();
+
   expect(screen.getByText("Get up and go to your dock")).toBeOnTheScreen();
+});
+
+test("a corrupt value is not overwritten", async () => {
+  const { phone } = await renderWithCorruptDocks();
+
   expect(phone.storage.entries.docks).toBe("{corrupt");
 });
 
-test("a scan blames the storage, not the dock", async () => {
+test("a scan reports the storage error instead of a wrong dock", async () => {
   const { phone } = await renderWithCorruptDocks();
 
   await phone.scanDock(hallDock);
@@ -33,15 +43,27 @@ test("a scan blames the storage, not the dock", async () => {
   expect(screen.queryByText(SCAN_ERROR)).toBeNull();
 });
 
-test("a successful retry removes the banner and lets the dock end the alarm", async () => {
-  const { phone, validDocks } = await renderWithCorruptDocks();
-  phone.storage.entries.docks = validDocks;
+describe("after a successful retry", () => {
+  async function renderAfterRetry() {
+    const { phone, validDocks } = await renderWithCorruptDocks();
+    phone.storage.entries.docks = validDocks;
+    await pressButton("Try again");
+    return phone;
+  }
 
-  await pressButton("Try again");
-  expect(screen.queryByText(BANNER_TITLE)).toBeNull();
-  await phone.scanDock(hallDock);
+  test("the banner is removed", async () => {
+    await renderAfterRetry();
 
-  expect(phone.isAudible()).toBe(false);
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
+  });
+
+  test("the dock ends the alarm", async () => {
+    const phone = await renderAfterRetry();
+
+    await phone.scanDock(hallDock);
+
+    expect(phone.isAudible()).toBe(false);
+  });
 });
 
 test("Start over appears only after a retry has failed", async () => {
@@ -58,9 +80,7 @@ describe("after Start over", () => {
     const { phone } = await renderWithCorruptDocks();
     await pressButton("Try again");
     await pressButton("Start over");
-    await fireEvent.press(
-      screen.getAllByRole("button", { name: "Start over" }).at(-1)!,
-    );
+    await pressButton("Start over");
     await phone.settle();
     return phone;
   }

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButtons } from "../../support/controls";
+import { pressButton } from "../../support/controls";
 import { openSettings } from "./openSettings";
 
 const LOST_DOCK_TITLE = "What if I lose my dock?";
@@ -15,7 +15,7 @@ test.each([
   await openSettings({}, "Help");
   expect(screen.queryByText(expectedText)).toBeNull();
 
-  await pressButtons(title);
+  await pressButton(title);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

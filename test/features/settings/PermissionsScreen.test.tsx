@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButtons } from "../../support/controls";
+import { pressButton } from "../../support/controls";
 import { openSettings } from "./openSettings";
 
 const PERMISSIONS = [
@@ -16,7 +16,7 @@ test.each(PERMISSIONS)("Allow requests %s", async (name, title) => {
   );
   expect(screen.getByLabelText(`${title}, Not set up`)).toBeOnTheScreen();
 
-  await pressButtons(`Allow: ${title}`);
+  await pressButton(`Allow: ${title}`);
 
   expect(screen.getByLabelText(`${title}, Allowed`)).toBeOnTheScreen();
 });

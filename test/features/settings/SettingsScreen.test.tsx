@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { darkColors, lightColors } from "../../../src/ui/theme/colors";
 import { buildGroup } from "../../support/builders";
-import { getButton, pressButtons, pressRadio } from "../../support/controls";
+import { getButton, pressButton, pressRadio } from "../../support/controls";
 import { openSettings } from "./openSettings";
 
 test.each(["Docks", "Sounds", "Permissions", "Help", "About"])(
@@ -67,7 +67,7 @@ test("the appearance persists across a relaunch", async () => {
 
   await phone.closeApp();
   await phone.openApp();
-  await pressButtons("Settings");
+  await pressButton("Settings");
 
   expect(getButton("Appearance, Dark")).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ test("a failed write is reported and keeps the previous value", async () => {
 
   await pressRadio("Dark");
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
-  await pressButtons("OK");
+  await pressButton("OK");
 
   expect(getButton("Appearance, System")).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
   buildPassUse,
   hallDock,
 } from "../../support/builders";
-import { pressButtons, pressRadio } from "../../support/controls";
+import { pressButton, pressRadio } from "../../support/controls";
 import { openSettings } from "./openSettings";
 
 const ROW_NAME = /^Emergency passes/;
@@ -21,7 +21,7 @@ const blockedState = {
 const editLockedState = { alarms: [buildAlarm()], settings: { editLock: 60 } };
 
 async function selectAllowance(optionName) {
-  await pressButtons(ROW_NAME);
+  await pressButton(ROW_NAME);
   await pressRadio(optionName);
 }
 
@@ -71,7 +71,7 @@ test.each([
     const phone = await openSettings({ state: blockedState });
 
     await selectAllowance("1 a month");
-    await pressButtons(buttonName);
+    await pressButton(buttonName);
 
     expect(phone.readStored("settings").passAllowance).toBe(expectedAllowance);
   },

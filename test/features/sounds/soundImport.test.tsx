@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { MAX_IMPORTED_SOUND_COUNT } from "../../../src/models/Sound";
-import { buildFile, buildSound } from "../../support/builders";
+import { buildSound } from "../../support/builders";
+import { buildFile } from "../../support/buildFile";
 import { getButton, pressButton } from "../../support/controls";
 import { importFile, listSoundFiles, openSoundLibrary } from "./support";
 
@@ -18,7 +19,7 @@ test("an imported sound replaces the empty state", async () => {
 test("an import shows its progress in place of the button", async () => {
   const phone = await openSoundLibrary();
   // The record's write never completes, which holds the import in its last stage.
-  jest.spyOn(phone.storage, "setMany").mockReturnValue(new Promise(() => {}));
+  phone.faults.pendingCalls = ["keyValueStore.setMany"];
 
   await importFile(phone, buildFile());
 
@@ -69,7 +70,7 @@ test("the 31st sound is refused before the picker opens", async () => {
   expect(phone.countCalls("soundFileStore.pickFile")).toBe(0);
 });
 
-test("a failed write is reported and leaves no file behind", async () => {
+test("a failed write is reported and leaves no stored file", async () => {
   const phone = await openSoundLibrary({
     faults: { unwritableKeys: ["sounds"] },
   });

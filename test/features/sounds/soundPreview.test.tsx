@@ -3,10 +3,13 @@ import { screen } from "@testing-library/react-native";
 import { buildSound } from "../../support/builders";
 import { getButton, pressButton } from "../../support/controls";
 import { SECOND_MS } from "../../support/time";
-import { withAlarm } from "../alarms/support";
+import { buildAlarmOptions } from "../alarms/support";
 import { openSoundLibrary } from "./support";
 
-const beforeAlarm = withAlarm({ requireDock: false }, { now: "05:59:58" });
+const beforeAlarm = buildAlarmOptions(
+  { requireDock: false },
+  { now: "05:59:58" },
+);
 
 test("a second press stops the preview", async () => {
   const phone = await openSoundLibrary();

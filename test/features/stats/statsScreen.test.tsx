@@ -49,7 +49,7 @@ describe("figures", () => {
     expect(screen.getAllByText("–")).toHaveLength(2);
   });
 
-  test("the cog opens Settings", async () => {
+  test("the header's button opens Settings", async () => {
     await renderStats();
     await pressButton("Settings");
     expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
