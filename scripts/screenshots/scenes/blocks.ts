@@ -39,7 +39,7 @@ const idle = { now: "08:10", state };
 const blocked = { now: "14:18", state };
 
 /** Opens the Blocks tab, then presses each of the buttons in turn. */
-function pressButtons(...names: (string | RegExp)[]) {
+function openBlocks(...names: (string | RegExp)[]) {
   return async ({ screen }: PreviewPhone) => {
     await screen.getByRole("tab", { name: "Blocks" }).click();
     for (const name of names) {
@@ -49,8 +49,8 @@ function pressButtons(...names: (string | RegExp)[]) {
 }
 
 export const scenes: Scene[] = [
-  { name: "empty", prepare: pressButtons() },
-  { name: "list", options: blocked, prepare: pressButtons() },
+  { name: "empty", prepare: openBlocks() },
+  { name: "list", options: blocked, prepare: openBlocks() },
   {
     name: "paused",
     options: {
@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
         },
       },
     },
-    prepare: pressButtons(),
+    prepare: openBlocks(),
   },
   {
     name: "revoked",
@@ -80,7 +80,7 @@ export const scenes: Scene[] = [
     async prepare(phone) {
       // The app reads the Screen Time status a few seconds after launch.
       await phone.advanceBy(5 * SECOND_MS);
-      await pressButtons()(phone);
+      await openBlocks()(phone);
     },
   },
   {
@@ -89,35 +89,35 @@ export const scenes: Scene[] = [
       ...blocked,
       faults: { failingCalls: ["screenTimeGate.applyShield"] },
     },
-    prepare: pressButtons(),
+    prepare: openBlocks(),
   },
   {
     name: "confirm-block",
     options: idle,
-    prepare: pressButtons(/^Block now, Social/),
+    prepare: openBlocks(/^Block now, Social/),
   },
-  { name: "editor", options: idle, prepare: pressButtons(/^Social/) },
-  { name: "editor-locked", options: blocked, prepare: pressButtons(/^Social/) },
+  { name: "editor", options: idle, prepare: openBlocks(/^Social/) },
+  { name: "editor-locked", options: blocked, prepare: openBlocks(/^Social/) },
   {
     name: "editor-errors",
     options: { state: { docks: [] } },
-    prepare: pressButtons("Add group", "Save"),
+    prepare: openBlocks("Add group", "Save"),
   },
   {
     name: "confirm-delete",
     options: idle,
-    prepare: pressButtons(/^Late night/, "Delete group"),
+    prepare: openBlocks(/^Late night/, "Delete group"),
   },
   {
     name: "schedule",
     options: idle,
-    prepare: pressButtons(/^Social/, /^9:00 AM/),
+    prepare: openBlocks(/^Social/, /^9:00 AM/),
   },
   {
     name: "schedule-errors",
     options: idle,
     async prepare(phone) {
-      await pressButtons(/^Games/, "Add schedule")(phone);
+      await openBlocks(/^Games/, "Add schedule")(phone);
       await phone.pickTime(16, 55);
       await phone.pressButtons("Done");
     },
@@ -125,11 +125,11 @@ export const scenes: Scene[] = [
   {
     name: "discard",
     options: idle,
-    prepare: pressButtons(/^Games/, "Add schedule", "Done", "Cancel"),
+    prepare: openBlocks(/^Games/, "Add schedule", "Done", "Cancel"),
   },
   {
     name: "confirm-save",
     options: blocked,
-    prepare: pressButtons(/^Late night/, "Add schedule", "Done", /^Save$/),
+    prepare: openBlocks(/^Late night/, "Add schedule", "Done", /^Save$/),
   },
 ];

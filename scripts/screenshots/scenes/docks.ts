@@ -18,10 +18,8 @@ const hallOptions = {
 };
 
 /** Opens Docks from Home, then presses each of `buttonNames`. */
-async function openDocks(phone: PreviewPhone, ...buttonNames: RegExp[]) {
-  for (const name of [/^Settings$/, /^Docks/, ...buttonNames]) {
-    await phone.screen.getByRole("button", { name }).click();
-  }
+function openDocks(phone: PreviewPhone, ...buttonNames: RegExp[]) {
+  return phone.pressButtons("Settings", /^Docks/, ...buttonNames);
 }
 
 async function pairTag(phone: PreviewPhone, tagName: "Desk" | "Random UID") {

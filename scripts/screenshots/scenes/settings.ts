@@ -8,11 +8,8 @@ import type { Scene } from "../Scene";
 
 /** Opens Settings, then presses each named button in turn. */
 function openSettings(...buttonNames: (string | RegExp)[]) {
-  return async ({ screen }: PreviewPhone) => {
-    for (const name of ["Settings", ...buttonNames]) {
-      await screen.getByRole("button", { name, exact: true }).click();
-    }
-  };
+  return (phone: PreviewPhone) =>
+    phone.pressButtons("Settings", ...buttonNames);
 }
 
 const state = { blockGroups: [buildGroup()], passUses: [buildPassUse()] };

@@ -16,18 +16,27 @@ const options = {
   },
 };
 
-function pressButton(name: string) {
+function pressSoundButton(name: RegExp) {
   return async (phone: PreviewPhone) => {
     await openSoundLibrary(phone);
-    await phone.screen.getByRole("button", { name }).click();
+    await phone.pressButtons(name);
   };
 }
 
 export const scenes: Scene[] = [
   { name: "empty", prepare: openSoundLibrary },
-  { name: "library", options, prepare: pressButton("Play Marimba") },
-  { name: "rename", options, prepare: pressButton("Rename Birds") },
-  { name: "delete", options, prepare: pressButton("Delete Birds") },
+  { name: "library", options, prepare: pressSoundButton(/^Play Marimba/) },
+  { name: "rename", options, prepare: pressSoundButton(/^Rename Birds/) },
+  { name: "delete", options, prepare: pressSoundButton(/^Delete Birds/) },
+  {
+    name: "importing",
+    options: { faults: { pendingCalls: ["soundFileStore.transcodeFile"] } },
+    async prepare(phone) {
+      await openSoundLibrary(phone);
+      await importFixture(phone, "ten-seconds.mp3");
+      await phone.screen.getByText("Getting it ready to ring…").waitFor();
+    },
+  },
   {
     name: "too-long",
     async prepare(phone) {

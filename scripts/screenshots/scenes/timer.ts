@@ -50,6 +50,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "running-plain",
+    async prepare(phone) {
+      await openTimer(phone);
+      await phone.pressButtons("Start");
+      await phone.getButton("Cancel").waitFor();
+    },
+  },
+  {
     name: "running-long",
     options: createOptions(480, true),
     prepare: startTimer,

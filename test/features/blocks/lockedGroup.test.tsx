@@ -6,7 +6,13 @@ import {
   buildSchedule,
   hallDock,
 } from "../../support/builders";
-import { enterText, getButton, pressButton } from "../../support/controls";
+import {
+  enterText,
+  getButton,
+  getSwitch,
+  pressButton,
+  pressSwitch,
+} from "../../support/controls";
 import { toEpochMs } from "../../support/time";
 import { openGroup } from "./support";
 
@@ -51,6 +57,15 @@ test("a window that opens during an edit locks the form and keeps the draft", as
   await phone.scanDock(hallDock, "Unlock");
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Feeds");
+});
+
+test("a locked group shows its stored values, not the draft", async () => {
+  const phone = await openGroup({ now: "08:59", state });
+  await pressSwitch("Require dock to unlock");
+
+  await phone.advanceTo("09:00");
+
+  expect(getSwitch("Require dock to unlock")).toBeChecked();
 });
 
 test("cancelling a timer leaves the group locked while its window is open", async () => {

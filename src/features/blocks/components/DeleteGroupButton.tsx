@@ -1,14 +1,13 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { storedStateAtom } from "../../../atoms/stateAtoms";
 import { findGroupSession } from "../../../core/blocks/sessions";
 import { deleteGroup } from "../../../core/commands/groupCommands";
 import { formatList } from "../../../core/i18n/formatList";
+import { useAsyncDialog } from "../../../hooks/useAsyncDialog";
 import { useCommand } from "../../../hooks/useCommand";
 import { Button } from "../../../ui/Button";
-import { ConfirmDialog } from "../../../ui/ConfirmDialog";
 import { useScheduleText } from "../hooks/useScheduleText";
 
 /** Names everything that the deletion of the group removes or changes. */
@@ -53,11 +52,19 @@ export function DeleteGroupButton({
   const { t } = useTranslation();
   const { runCommand, commandDialog } = useCommand();
   const message = useDeletionMessage(groupId);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { showDialog, dialog } = useAsyncDialog();
 
   async function confirmDeletion() {
-    setIsConfirming(false);
-    if (await runCommand(deleteGroup(groupId))) {
+    const isConfirmed = await showDialog({
+      destructive: true,
+      tone: "error",
+      icon: "trash-can-outline",
+      title: t("blocks.confirmDelete.title", { groupName }),
+      message,
+      confirmLabel: t("common.delete"),
+      cancelLabel: t("common.cancel"),
+    });
+    if (isConfirmed && (await runCommand(deleteGroup(groupId)))) {
       onDeleted();
     }
   }
@@ -67,18 +74,9 @@ export function DeleteGroupButton({
       <Button
         variant="destructive"
         label={t("blocks.editor.delete")}
-        onPress={() => setIsConfirming(true)}
+        onPress={confirmDeletion}
       />
-      <ConfirmDialog
-        destructive
-        visible={isConfirming}
-        icon="trash-can-outline"
-        title={t("blocks.confirmDelete.title", { groupName })}
-        message={message}
-        confirmLabel={t("common.delete")}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {dialog}
       {commandDialog}
     </>
   );

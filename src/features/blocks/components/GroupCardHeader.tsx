@@ -65,6 +65,8 @@ export function GroupCardHeader({
         <AppText
           variant="label"
           weight="semiBold"
+          // A wider label would break the words of the name beside it.
+          maxFontSizeMultiplier={1.2}
           color={statusKind === "syncFailed" ? "error" : "primary"}
         >
           {t(`blocks.status.${statusKind}`)}

@@ -11,7 +11,7 @@ import { TextInputRow } from "../../../ui/TextInputRow";
 import type { GroupFormValues } from "../groupForm";
 import { SelectionRow } from "./SelectionRow";
 
-export function GroupDetailsSection({ disabled }: { disabled: boolean }) {
+export function GroupDetailsSection({ disabled }: { disabled?: boolean }) {
   const { t } = useTranslation();
   const hasDock = useAtomValue(docksAtom).length > 0;
   const { control } = useFormContext<GroupFormValues>();

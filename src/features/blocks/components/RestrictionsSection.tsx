@@ -13,7 +13,7 @@ const RESTRICTION_ICONS = {
   denyMature: "eye-off-outline",
 } as const;
 
-export function RestrictionsSection({ disabled }: { disabled: boolean }) {
+export function RestrictionsSection({ disabled }: { disabled?: boolean }) {
   const { t } = useTranslation();
   const { control } = useFormContext<GroupFormValues>();
 

@@ -18,7 +18,7 @@ import { useScheduleText } from "../hooks/useScheduleText";
 
 interface SchedulesSectionProps {
   groupId: string;
-  disabled: boolean;
+  disabled?: boolean;
 }
 
 export function SchedulesSection({ groupId, disabled }: SchedulesSectionProps) {

@@ -6,7 +6,7 @@ import { NavigationRow } from "../../../ui/rows";
 import { CARD_PADDING, spacing } from "../../../ui/theme/spacing";
 import { useSelectionField } from "../hooks/useSelectionField";
 
-export function SelectionRow({ disabled }: { disabled: boolean }) {
+export function SelectionRow({ disabled }: { disabled?: boolean }) {
   const { t } = useTranslation();
   const { selection, error, openPicker } = useSelectionField();
 

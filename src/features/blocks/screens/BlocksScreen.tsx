@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { blockGroupsAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
 import { PermissionBanner } from "../../../components/PermissionBanner";
-import { RevocationBanner } from "../../../components/RevocationBanner";
 import { StorageBanner } from "../../../components/StorageBanner";
 import { SyncFailureBanner } from "../../../components/SyncFailureBanner";
 import { TimerShortcut } from "../../../components/TimerShortcut";
@@ -40,7 +39,6 @@ export function BlocksScreen() {
       }
     >
       <StorageBanner />
-      <RevocationBanner />
       <PermissionBanner name="screenTime" />
       <SyncFailureBanner channel="block" />
       {isAtLimit && (

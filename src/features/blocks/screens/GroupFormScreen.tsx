@@ -8,12 +8,12 @@ import { ErrorText } from "../../../ui/ErrorText";
 import { StackScreen } from "../../../ui/StackScreen";
 import { DeleteGroupButton } from "../components/DeleteGroupButton";
 import { GroupDetailsSection } from "../components/GroupDetailsSection";
-import { GroupLockBanner } from "../components/GroupLockBanner";
 import { RestrictionsSection } from "../components/RestrictionsSection";
 import { SchedulesSection } from "../components/SchedulesSection";
 import type { GroupFormValues } from "../groupForm";
 import { useGroupSession } from "../hooks/useGroupSession";
 import { useSaveGroup } from "../hooks/useSaveGroup";
+import { LockedGroupScreen } from "./LockedGroupScreen";
 
 interface GroupFormScreenProps {
   groupId: string;
@@ -33,17 +33,17 @@ export function GroupFormScreen({
   const { errors, isSubmitted } = useFormState<GroupFormValues>();
   const { submitGroup, saveDialog } = useSaveGroup(onFinish);
   const session = useGroupSession(groupId);
-  const isLocked = session?.isGroupLocked === true;
   const hasSaveError = isSubmitted && Object.keys(errors).length > 0;
 
+  if (session?.isGroupLocked) {
+    return <LockedGroupScreen groupId={groupId} session={session} />;
+  }
   return (
     <StackScreen
       title={storedName ?? t("blocks.editor.newTitle")}
-      backVariant={isLocked ? "close" : "cancel"}
+      backVariant="cancel"
       onBack={() => navigation.goBack()}
-      action={
-        isLocked ? undefined : { label: t("common.save"), onPress: submitGroup }
-      }
+      action={{ label: t("common.save"), onPress: submitGroup }}
       // The invalid field can be scrolled out of view when Save is pressed.
       footer={
         hasSaveError && (
@@ -53,11 +53,10 @@ export function GroupFormScreen({
     >
       <StorageBanner />
       <PermissionBanner name="screenTime" />
-      {isLocked && <GroupLockBanner session={session} />}
-      <GroupDetailsSection disabled={isLocked} />
-      <SchedulesSection groupId={groupId} disabled={isLocked} />
-      <RestrictionsSection disabled={isLocked} />
-      {storedName !== null && !isLocked && (
+      <GroupDetailsSection />
+      <SchedulesSection groupId={groupId} />
+      <RestrictionsSection />
+      {storedName !== null && (
         <DeleteGroupButton
           groupId={groupId}
           groupName={storedName}

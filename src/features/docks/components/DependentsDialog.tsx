@@ -39,7 +39,7 @@ export function DependentsDialog({
       actions={[{ label: t("common.ok"), onPress: onClose }]}
       onDismiss={onClose}
     >
-      <ListSection>
+      <ListSection inDialog>
         {alarms.map((alarm) => (
           <ListRow
             key={alarm.id}

@@ -43,9 +43,6 @@ export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
 
   const footer = (
     <>
-      {limitRefusal && (
-        <Banner severity="info" message={formatRefusal(limitRefusal)} />
-      )}
       <Button
         icon="plus"
         label={t("docks.pairNew")}
@@ -64,6 +61,9 @@ export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
       footer={footer}
     >
       <StorageBanner />
+      {limitRefusal && (
+        <Banner severity="info" message={formatRefusal(limitRefusal)} />
+      )}
       {!dockReadingSupported && (
         <Banner
           title={t("commands.scanFailure.unsupported")}

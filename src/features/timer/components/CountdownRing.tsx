@@ -1,5 +1,6 @@
-import { millisecondsInHour, millisecondsInSecond } from "date-fns/constants";
+import { millisecondsInSecond } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -7,21 +8,24 @@ import type { Interval } from "../../../models/BlockPlan";
 import { AppText } from "../../../ui/AppText";
 import { Figure } from "../../../ui/Figure";
 import { ProgressRing } from "../../../ui/ProgressRing";
+import { MAX_TITLE_SCALE } from "../../../ui/theme/typography";
 
-/** Leaves room for "8:00:00" at the largest text size. */
-const RING_SIZE = 308;
+const MAX_RING_SIZE = 308;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.4;
 const RING_STROKE_WIDTH = 16;
 
 /** The only part of the running timer that renders each second. */
 export function CountdownRing({ startMs, endMs }: Interval) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { formatCountdown, formatRemainingTime, formatTime } = useFormatters();
   const remainingMs = endMs - useCurrentInstant(millisecondsInSecond).epochMs;
+  const countdown = formatCountdown(remainingMs);
   const time = formatTime(endMs);
 
   return (
     <ProgressRing
-      size={RING_SIZE}
+      size={Math.min(MAX_RING_SIZE, height * MAX_WINDOW_HEIGHT_FRACTION)}
       strokeWidth={RING_STROKE_WIDTH}
       progress={remainingMs / (endMs - startMs)}
       linearDurationMs={millisecondsInSecond}
@@ -34,10 +38,14 @@ export function CountdownRing({ startMs, endMs }: Interval) {
         centered
         tabular
         // "1:05:00" does not fit into the ring at the countdown size.
-        size={endMs - startMs >= millisecondsInHour ? "main" : "countdown"}
-        parts={[{ value: formatCountdown(remainingMs) }]}
+        size={countdown.length > "mm:ss".length ? "list" : "countdown"}
+        parts={[{ value: countdown }]}
       />
-      <AppText centered color="onSurfaceVariant">
+      <AppText
+        centered
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {t("timer.endsAt", { time })}
       </AppText>
     </ProgressRing>

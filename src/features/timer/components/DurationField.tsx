@@ -69,7 +69,7 @@ export function DurationField({
   const stepCount = Number(durationMin) / STEP_MINUTES;
 
   return (
-    <Card variant="block" gap="base">
+    <Card gap="base">
       <Column gap="sm">
         <AppText centered aria-hidden variant="label" color="primary">
           {label}
@@ -94,7 +94,7 @@ export function DurationField({
             value={text}
             onChangeText={onChange}
             onBlur={onBlur}
-            style={[styles.input, { backgroundColor: colors.pressedOverlay }]}
+            style={[styles.input, { backgroundColor: colors.primaryContainer }]}
           />
         </Stepper>
         {error ? (

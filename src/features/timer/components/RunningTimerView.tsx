@@ -1,14 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { StorageBanner } from "../../../components/StorageBanner";
 import { SyncFailureBanner } from "../../../components/SyncFailureBanner";
 import { stopSession } from "../../../core/commands/sessionCommands";
 import { useCommand } from "../../../hooks/useCommand";
 import type { ActiveSession } from "../../../models/Session";
+import { AppText } from "../../../ui/AppText";
 import { Button } from "../../../ui/Button";
 import { Column } from "../../../ui/layout";
 import { StackScreen } from "../../../ui/StackScreen";
+import { MIN_TOUCH_SIZE } from "../../../ui/theme/spacing";
 import { getTimerInterval } from "../getTimerInterval";
 import { CountdownRing } from "./CountdownRing";
 import { TimerDetails } from "./TimerDetails";
@@ -31,7 +34,8 @@ export function RunningTimerView({ session, onClose }: RunningTimerViewProps) {
         loading={isScanning}
         onPress={() => runCommand(stopSession(session.id))}
       />
-      {session.requireDockToCancel && (
+      {/* Either element keeps Cancel clear of a double tap on the form's Start. */}
+      {session.requireDockToCancel ? (
         <Button
           variant="text"
           label={t("timer.running.emergencyPass")}
@@ -41,6 +45,12 @@ export function RunningTimerView({ session, onClose }: RunningTimerViewProps) {
             })
           }
         />
+      ) : (
+        <Column justify="center" style={styles.note}>
+          <AppText centered variant="secondary">
+            {t("timer.running.closeNote")}
+          </AppText>
+        </Column>
       )}
     </>
   );
@@ -61,3 +71,7 @@ export function RunningTimerView({ session, onClose }: RunningTimerViewProps) {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { minHeight: MIN_TOUCH_SIZE },
+});

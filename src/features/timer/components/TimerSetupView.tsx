@@ -87,6 +87,7 @@ export function TimerSetupView({ onClose }: { onClose: () => void }) {
             <DockSwitchRow
               icon="bell-ring-outline"
               title={t("timer.setup.ringAtEnd")}
+              hint={t("timer.setup.ringAtEndHint")}
               value={field.value}
               onValueChange={field.onChange}
             />
