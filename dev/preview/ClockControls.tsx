@@ -4,6 +4,7 @@ import {
 } from "../phone/localDateTime";
 import type { SimulatedPhone } from "../phone/SimulatedPhone";
 import { getNextAlarmMs } from "../phone/system/alarmManager";
+import { getNextNotificationMs } from "../phone/system/notificationCenter";
 import { waitForMacrotask } from "./startPhone";
 
 const STEP_SECONDS = {
@@ -27,11 +28,20 @@ export interface ControlProps {
   phone: SimulatedPhone;
   /** Marks the panel as busy until `action` has finished. */
   runAction: (action: () => unknown) => void;
+  /** Runs `change` as a visit to iOS Settings, from which an open app returns. */
+  changeSetting: (change: () => unknown) => void;
 }
 
-export function ClockControls({ phone, runAction }: ControlProps) {
+export function ClockControls({
+  phone,
+  runAction,
+  changeSetting,
+}: ControlProps) {
   const { state } = phone;
-  const nextAlarmMs = getNextAlarmMs(state);
+  const nextAlarmMs = Math.min(
+    getNextAlarmMs(state),
+    getNextNotificationMs(state),
+  );
 
   function moveClock(epochMs: number) {
     runAction(async () => {
@@ -81,7 +91,7 @@ export function ClockControls({ phone, runAction }: ControlProps) {
         <select
           value={state.timeZone}
           onChange={({ target }) =>
-            runAction(() => phone.setTimeZone(target.value))
+            changeSetting(() => phone.setTimeZone(target.value))
           }
         >
           {[...new Set([...TIME_ZONES, state.timeZone])].map((timeZone) => (

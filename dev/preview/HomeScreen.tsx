@@ -50,7 +50,7 @@ function AppDialog({
 }) {
   const [isRemoving, setIsRemoving] = useState(false);
   const openingResult = phone.isAppShielded(appName)
-    ? "This app is restricted."
+    ? "This app is restricted. Go to your dock and open Daydock."
     : "This app opens normally.";
   const removalResult = phone.canRemoveApps()
     ? "iOS would remove this app."

@@ -29,6 +29,19 @@ export function Panel({ phone }: { phone: SimulatedPhone }) {
     }
   }
 
+  function changeSetting(change: () => unknown) {
+    return runAction(async () => {
+      if (phone.appStatus === "foreground") {
+        await phone.backgroundApp();
+        await change();
+        await phone.openApp();
+      } else {
+        await change();
+      }
+    });
+  }
+
+  const controlProps = { phone, runAction, changeSetting };
   return (
     <div className="panel" aria-busy={isBusy}>
       <h1>Simulated iPhone</h1>
@@ -49,8 +62,8 @@ export function Panel({ phone }: { phone: SimulatedPhone }) {
         <legend>Tags, during a scan</legend>
         <TagButtons phone={phone} />
       </fieldset>
-      <ClockControls phone={phone} runAction={runAction} />
-      <SettingControls phone={phone} runAction={runAction} />
+      <ClockControls {...controlProps} />
+      <SettingControls {...controlProps} />
       <fieldset>
         <legend>Replace all data</legend>
         <button

@@ -6,7 +6,6 @@ import type { DeviceCallName } from "../phone/deviceCalls";
 import type { ControlProps } from "./ClockControls";
 
 const TOGGLE_LABELS = [
-  ["isSilent", "Silent mode"],
   ["uses24HourClock", "24-hour time"],
   ["isNfcSupported", "NFC reader"],
   ["areCriticalAlertsAllowed", "Critical alerts"],
@@ -46,7 +45,11 @@ function Checkbox({
   );
 }
 
-export function SettingControls({ phone, runAction }: ControlProps) {
+export function SettingControls({
+  phone,
+  runAction,
+  changeSetting,
+}: ControlProps) {
   const { settings, faults, permissions } = phone.state;
 
   function setFailure(name: DeviceCallName, isFailing: boolean) {
@@ -64,10 +67,17 @@ export function SettingControls({ phone, runAction }: ControlProps) {
             label={label}
             isChecked={settings[name]}
             onChange={(isChecked) =>
-              runAction(() => (settings[name] = isChecked))
+              changeSetting(() => (settings[name] = isChecked))
             }
           />
         ))}
+        <Checkbox
+          label="Silent mode"
+          isChecked={settings.isSilent}
+          onChange={(isSilent) =>
+            runAction(() => (settings.isSilent = isSilent))
+          }
+        />
         <Checkbox
           label="Media volume at zero"
           isChecked={settings.mediaVolume === 0}
@@ -81,7 +91,7 @@ export function SettingControls({ phone, runAction }: ControlProps) {
             <select
               value={permissions[name]}
               onChange={({ target }) =>
-                runAction(() =>
+                changeSetting(() =>
                   phone.setPermission(name, target.value as PermissionStatus),
                 )
               }

@@ -67,7 +67,7 @@ export function SystemSheets({ phone }: { phone: SimulatedPhone }) {
       <SystemDialog
         variant="sheet"
         title="Files"
-        message="Choose a file from this computer."
+        message="Choose a file from this computer. A browser can’t read CAF files."
       >
         <input
           type="file"

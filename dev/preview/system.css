@@ -112,6 +112,9 @@
   position: fixed;
   inset: var(--top-inset) 8px auto;
 }
+.banner .card {
+  backdrop-filter: blur(24px) brightness(0.5);
+}
 .alarm {
   display: flex;
   gap: 12px;
