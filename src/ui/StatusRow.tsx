@@ -36,7 +36,7 @@ export function StatusRow({ action, ...labelProps }: StatusRowProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE },
-  label: { paddingVertical: spacing.sm },
+  label: { paddingVertical: spacing.md },
   // The negative margin aligns the text of the 44-point target with the card's edge.
   action: {
     justifyContent: "center",

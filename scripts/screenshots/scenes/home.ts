@@ -1,6 +1,5 @@
 import { createSelection, SAMPLE_APPS } from "../../../dev/phone/selections";
 import { WEEKDAYS_MASK } from "../../../src/core/time/weekdays";
-import type { PreviewPhone } from "../../../test/e2e/support/PreviewPhone";
 import {
   buildActiveSession,
   buildAlarm,
@@ -64,10 +63,6 @@ const timerSession = buildActiveSession({
   requireDockToCancel: true,
 });
 
-function pressButton(phone: PreviewPhone, name: string | RegExp) {
-  return phone.screen.getByRole("button", { name }).first().click();
-}
-
 export const scenes: Scene[] = [
   { name: "empty", options: { now: "09:41", state: { docks: [] } } },
   { name: "next-alarm", options: evening },
@@ -88,7 +83,7 @@ export const scenes: Scene[] = [
         docks: [hallDock, { ...deskDock, groupId: "games" }],
       },
     },
-    prepare: (phone) => pressButton(phone, "Test alarm"),
+    prepare: (phone) => phone.pressButtons("Test alarm"),
   },
   {
     name: "muted",
@@ -103,7 +98,7 @@ export const scenes: Scene[] = [
     name: "already-up-confirmation",
     options: { now: "05:50", state },
     async prepare(phone) {
-      await pressButton(phone, "Already up");
+      await phone.pressButtons("Already up");
       await phone.presentTag("Hall");
     },
   },
@@ -112,10 +107,18 @@ export const scenes: Scene[] = [
     options: { now: "22:42", state: { ...state, unreadableKeys: ["docks"] } },
   },
   {
+    name: "revoked",
+    options: scheduledBlock,
+    async prepare(phone) {
+      await phone.panel.getByLabel("Screen Time").selectOption("denied");
+      await phone.screen.getByText(/access was turned off/).waitFor();
+    },
+  },
+  {
     name: "scan-accepted",
     options: evening,
     async prepare(phone) {
-      await pressButton(phone, "Tap dock");
+      await phone.pressButtons(/^Tap dock/);
       await phone.presentTag("Hall");
     },
   },
@@ -123,7 +126,7 @@ export const scenes: Scene[] = [
     name: "scan-rejected",
     options: evening,
     async prepare(phone) {
-      await pressButton(phone, "Tap dock");
+      await phone.pressButtons(/^Tap dock/);
       await phone.presentTag("Desk");
     },
   },
@@ -138,14 +141,14 @@ export const scenes: Scene[] = [
   {
     name: "pause-dialog",
     options: scheduledBlock,
-    prepare: (phone) => pressButton(phone, "Pause"),
+    prepare: (phone) => phone.pressButtons("Pause"),
   },
   {
     name: "paused",
     options: scheduledBlock,
     async prepare(phone) {
-      await pressButton(phone, "Pause");
-      await pressButton(phone, "Scan dock");
+      await phone.pressButtons("Pause");
+      await phone.pressButtons("Scan dock");
       await phone.presentTag("Hall");
     },
   },
@@ -172,6 +175,6 @@ export const scenes: Scene[] = [
   {
     name: "alarm-details",
     options: sleepBlock,
-    prepare: (phone) => pressButton(phone, /^6:30 AM today/),
+    prepare: (phone) => phone.pressButtons(/^6:30 AM today/),
   },
 ];

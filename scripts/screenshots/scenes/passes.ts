@@ -25,13 +25,13 @@ const blockState = {
 };
 
 function openPassConfirm(phone: PreviewPhone) {
-  return phone.screen.getByRole("button", { name: "Emergency pass" }).click();
+  return phone.pressButtons("Emergency pass");
 }
 
 async function startHold(phone: PreviewPhone, reason: string) {
   await openPassConfirm(phone);
   await phone.screen.getByLabel("Why do you need it?").fill(reason);
-  await phone.screen.getByRole("button", { name: /^Hold for/ }).hover();
+  await phone.getButton(/^Hold for/).hover();
   await phone.page.mouse.down();
 }
 

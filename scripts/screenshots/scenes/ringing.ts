@@ -32,7 +32,7 @@ async function ringAlarm(phone: PreviewPhone) {
 
 async function pressScan(phone: PreviewPhone) {
   await ringAlarm(phone);
-  await phone.screen.getByRole("button", { name: "Scan dock" }).click();
+  await phone.pressButtons("Scan dock");
 }
 
 async function scanHall(phone: PreviewPhone) {

@@ -30,6 +30,12 @@ test("a revocation with the app closed shows its warning at the next launch", as
   expect(screen.getByText(WARNING_TITLE)).toBeOnTheScreen();
 });
 
+test("the warning replaces the permission banner", async () => {
+  await renderAfterRevocation();
+
+  expect(screen.queryByText("Screen Time access is off")).toBeNull();
+});
+
 test("a dismissed warning does not return after a relaunch", async () => {
   const phone = await renderAfterRevocation();
   await pressButton("Dismiss");

@@ -64,6 +64,13 @@ describe("block", () => {
     ).toBeOnTheScreen();
   });
 
+  test("a block that needs no dock offers no emergency pass", async () => {
+    await renderApp({
+      state: buildBlockState({}, buildGroup({ requireDockToUnlock: false })),
+    });
+    expect(screen.queryByRole("button", { name: "Emergency pass" })).toBeNull();
+  });
+
   test("a group that iOS refused is not shown as blocked", async () => {
     await renderApp({
       state: buildBlockState(),
@@ -132,6 +139,12 @@ describe("timer", () => {
     });
     await phone.advanceBy(2 * SECOND_MS);
     expect(screen.getByText("24:58 left")).toBeOnTheScreen();
+  });
+
+  test("Cancel timer ends a timer that needs no dock", async () => {
+    const phone = await renderApp({ state: buildBlockState(timer) });
+    await pressButton("Cancel timer");
+    expect(phone.isAppShielded("Chatter")).toBe(false);
   });
 
   test("cannot be paused", async () => {

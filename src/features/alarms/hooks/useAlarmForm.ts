@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { v4 as createId } from "uuid";
 
@@ -13,6 +13,7 @@ import {
 } from "../../../core/alarms/alarmDraft";
 import type { AlarmInput } from "../../../models/Alarm";
 import { findById } from "../../../models/StoredState";
+import { useAlarmLock } from "./useAlarmLock";
 
 export interface DraftProps {
   draft: AlarmInput;
@@ -32,8 +33,20 @@ export function useAlarmForm(alarmId: string | undefined) {
     resolver: standardSchemaResolver(alarmInputSchema),
   });
 
+  const lock = useAlarmLock(storedAlarm);
+  const isReadOnly = lock === "sleepBlock";
+
+  // Edits that can no longer be saved must not read as the alarm's settings.
+  useEffect(() => {
+    if (isReadOnly && storedAlarm) {
+      form.reset(toAlarmInput(storedAlarm));
+    }
+  }, [form, isReadOnly, storedAlarm]);
+
   return {
     storedAlarm,
+    lock,
+    isReadOnly,
     control: form.control,
     isDirty: form.formState.isDirty,
     draft: resolveAlarmDraft(state, form.watch()),

@@ -14,7 +14,7 @@ import { DockSection } from "../components/DockSection";
 import { TimeSection } from "../components/TimeSection";
 import { useAlarmActions } from "../hooks/useAlarmActions";
 import { useAlarmForm } from "../hooks/useAlarmForm";
-import { LOCK_ICONS, useAlarmLock } from "../hooks/useAlarmLock";
+import { LOCK_ICONS } from "../hooks/useAlarmLock";
 import { SleepBlockScreen } from "./SleepBlockScreen";
 import { SoundPickerScreen } from "./SoundPickerScreen";
 
@@ -28,10 +28,16 @@ export function AlarmEditorScreen({
 }: ScreenProps<"AlarmEditor">) {
   const { t } = useTranslation();
   const alarmId = route.params?.alarmId;
-  const { storedAlarm, control, isDirty, draft, updateDraft, submitDraft } =
-    useAlarmForm(alarmId);
-  const lock = useAlarmLock(storedAlarm);
-  const isReadOnly = lock === "sleepBlock";
+  const {
+    storedAlarm,
+    lock,
+    isReadOnly,
+    control,
+    isDirty,
+    draft,
+    updateDraft,
+    submitDraft,
+  } = useAlarmForm(alarmId);
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty);
   const { actions, actionDialogs } = useAlarmActions(() =>
     leaveScreen(StackActions.popTo("Tabs", { screen: "Alarms" })),
@@ -93,12 +99,16 @@ export function AlarmEditorScreen({
         <Stack.Screen name="AlarmForm">
           {(pageProps) => renderForm(pageProps.navigation.navigate)}
         </Stack.Screen>
-        <Stack.Screen name="SoundPicker">
-          {() => <SoundPickerScreen {...draftProps} />}
-        </Stack.Screen>
-        <Stack.Screen name="SleepBlock">
-          {() => <SleepBlockScreen {...draftProps} />}
-        </Stack.Screen>
+        {!isReadOnly && (
+          <>
+            <Stack.Screen name="SoundPicker">
+              {() => <SoundPickerScreen {...draftProps} />}
+            </Stack.Screen>
+            <Stack.Screen name="SleepBlock">
+              {() => <SleepBlockScreen {...draftProps} />}
+            </Stack.Screen>
+          </>
+        )}
       </Stack.Navigator>
       {discardDialog}
       {actionDialogs}

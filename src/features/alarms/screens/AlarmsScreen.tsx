@@ -64,6 +64,9 @@ export function AlarmsScreen() {
       <ScreenList
         gap="md"
         data={alarms}
+        // A card is costly, and about five fit on the screen.
+        initialNumToRender={6}
+        windowSize={5}
         renderItem={({ item: alarm }) => (
           <AlarmCard
             alarm={alarm}

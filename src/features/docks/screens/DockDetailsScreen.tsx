@@ -2,7 +2,6 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { docksAtom } from "../../../atoms/stateAtoms";
-import { LostDockLink } from "../../../components/LostDockLink";
 import { StorageBanner } from "../../../components/StorageBanner";
 import type { ScreenProps } from "../../../hooks/routes";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -12,6 +11,7 @@ import { EmptyState } from "../../../ui/EmptyState";
 import { Column } from "../../../ui/layout";
 import { StackScreen } from "../../../ui/StackScreen";
 import { DockSettingsSection } from "../components/DockSettingsSection";
+import { LostDockLink } from "../components/LostDockLink";
 import { UnpairSection } from "../components/UnpairSection";
 
 export function DockDetailsScreen({

@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 
 import { permissionsAtom } from "../../../atoms/deviceAtoms";
 import { docksAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
-import { LostDockLink } from "../../../components/LostDockLink";
 import { StorageBanner } from "../../../components/StorageBanner";
 import { validateDockCount } from "../../../core/docks/docks";
 import { formatRefusal } from "../../../core/i18n/formatRefusal";
@@ -20,6 +19,7 @@ import { Column } from "../../../ui/layout";
 import { StackScreen } from "../../../ui/StackScreen";
 import { CARD_PADDING } from "../../../ui/theme/spacing";
 import { DockCard } from "../components/DockCard";
+import { LostDockLink } from "../components/LostDockLink";
 
 export function DocksScreen({ navigation, route }: ScreenProps<"Docks">) {
   const { t } = useTranslation();

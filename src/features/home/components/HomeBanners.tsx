@@ -3,7 +3,6 @@ import { useAtomValue } from "jotai";
 import { permissionsAtom } from "../../../atoms/deviceAtoms";
 import { alarmsAtom, blockGroupsAtom } from "../../../atoms/stateAtoms";
 import { PermissionBanner } from "../../../components/PermissionBanner";
-import { RevocationBanner } from "../../../components/RevocationBanner";
 import { StorageBanner } from "../../../components/StorageBanner";
 import { SyncFailureBanner } from "../../../components/SyncFailureBanner";
 
@@ -18,7 +17,6 @@ export function HomeBanners() {
   return (
     <>
       <StorageBanner />
-      <RevocationBanner />
       <SyncFailureBanner channel="alarm" />
       <SyncFailureBanner channel="block" />
       {alarms.length > 0 && <PermissionBanner name="notifications" />}

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { AlreadyUpButton } from "../../../components/AlreadyUpButton";
+import type { ScheduledAlarm } from "../../../core/alarms/occurrences";
 import { useAcceptedDocksLabel } from "../../../hooks/useAcceptedDocksLabel";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { AppText } from "../../../ui/AppText";
@@ -14,7 +16,12 @@ import { IconLabel } from "../../../ui/IconLabel";
 import { Column, Row } from "../../../ui/layout";
 import { spacing } from "../../../ui/theme/spacing";
 import { useNextAlarmStatus } from "../hooks/useNextAlarmStatus";
-import { NextAlarmDetails, type NextAlarmProps } from "./NextAlarmDetails";
+import { NextAlarmDetails } from "./NextAlarmDetails";
+
+export interface NextAlarmProps {
+  alarm: ScheduledAlarm;
+  onDismissEarly: () => void;
+}
 
 export function NextAlarmCard({ alarm, onDismissEarly }: NextAlarmProps) {
   const { t } = useTranslation();
@@ -36,10 +43,11 @@ export function NextAlarmCard({ alarm, onDismissEarly }: NextAlarmProps) {
       footer={
         <Column style={styles.footer}>
           <Divider />
-          <NextAlarmDetails
+          <NextAlarmDetails alarm={alarm} status={status} />
+          <AlreadyUpButton
             alarm={alarm}
-            status={status}
-            onDismissEarly={onDismissEarly}
+            nowMs={status.now.epochMs}
+            onPress={onDismissEarly}
           />
         </Column>
       }

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AlreadyUpButton } from "../../../components/AlreadyUpButton";
 import type { ScheduledAlarm } from "../../../core/alarms/occurrences";
 import { findNextSleepBlock } from "../../../core/blocks/sleepStatus";
 import { refreshState } from "../../../core/commands/lifecycleCommands";
@@ -27,17 +26,16 @@ const READINESS_STYLES = {
   notScheduled: { icon: "alert-circle", color: "error" },
 } as const;
 
-export interface NextAlarmProps {
+interface NextAlarmDetailsProps {
   alarm: ScheduledAlarm;
-  onDismissEarly: () => void;
+  /** A prop, because in a dialog there is no screen whose focus it could follow. */
+  status: NextAlarmStatus;
 }
 
-/** Takes `status` as a prop, because in a dialog it has no navigation context. */
 export function NextAlarmDetails({
   alarm,
   status: { now, readiness, hasProblem, testFiringAt },
-  onDismissEarly,
-}: NextAlarmProps & { status: NextAlarmStatus }) {
+}: NextAlarmDetailsProps) {
   const { t } = useTranslation();
   const { formatCountdown, formatTimeAndDay } = useFormatters();
   const { runCommand, commandDialog } = useCommand();
@@ -110,11 +108,6 @@ export function NextAlarmDetails({
           })}
         />
       )}
-      <AlreadyUpButton
-        alarm={alarm}
-        nowMs={now.epochMs}
-        onPress={onDismissEarly}
-      />
       {commandDialog}
     </Column>
   );

@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next";
 import { canDismissEarly } from "../../../core/alarms/earlyDismissal";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { Dialog } from "../../../ui/Dialog";
+import { DOCK_ICON } from "../../../ui/Icon";
 import { ShortcutCard } from "../../../ui/ShortcutCard";
 import { useNextAlarmStatus } from "../hooks/useNextAlarmStatus";
-import { NextAlarmDetails, type NextAlarmProps } from "./NextAlarmDetails";
+import type { NextAlarmProps } from "./NextAlarmCard";
+import { NextAlarmDetails } from "./NextAlarmDetails";
 
 /** The next alarm during a block or a timer. Its details open in a dialog. */
 export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
@@ -21,6 +23,7 @@ export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
   const description = [t("home.nextAlarm.title"), alarm.label]
     .filter(Boolean)
     .join(" · ");
+  const isDismissable = canDismissEarly(alarm, now.epochMs);
   const closeDialog = () => setIsOpen(false);
 
   function formatSubtitle() {
@@ -32,9 +35,7 @@ export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
     if (hasProblem) {
       return t(`home.readiness.${readiness}`);
     }
-    return canDismissEarly(alarm, now.epochMs)
-      ? t("home.nextAlarm.alreadyUpPrompt")
-      : description;
+    return isDismissable ? t("home.nextAlarm.alreadyUpPrompt") : description;
   }
 
   function editAlarm() {
@@ -46,6 +47,12 @@ export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
     closeDialog();
     onDismissEarly();
   }
+
+  const alreadyUpAction = {
+    label: t("alarms.alreadyUp.action"),
+    icon: DOCK_ICON,
+    onPress: dismissEarly,
+  };
 
   return (
     <>
@@ -63,6 +70,7 @@ export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
         title={title}
         message={description}
         actions={[
+          ...(isDismissable ? [alreadyUpAction] : []),
           {
             label: t("home.nextAlarm.edit"),
             variant: "tonal",
@@ -72,11 +80,7 @@ export function NextAlarmRow({ alarm, onDismissEarly }: NextAlarmProps) {
         ]}
         onDismiss={closeDialog}
       >
-        <NextAlarmDetails
-          alarm={alarm}
-          status={status}
-          onDismissEarly={dismissEarly}
-        />
+        <NextAlarmDetails alarm={alarm} status={status} />
       </Dialog>
     </>
   );

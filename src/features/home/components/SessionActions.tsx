@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { docksAtom } from "../../../atoms/stateAtoms";
 import {
@@ -34,7 +35,9 @@ export function SessionActions({
   const hasDock = useAtomValue(docksAtom).length > 0;
   const { runCommand, commandDialog } = useCommand();
   const [isChoosingPause, setIsChoosingPause] = useState(false);
-  const canPause = session.kind !== "timer" && hasDock && !isPaused;
+  const isTimer = session.kind === "timer";
+  const canPause = !isTimer && hasDock && !isPaused;
+  const blockEndAction = isDockRequired ? "unlock" : "stop";
   // With several cards, the hint tells VoiceOver users which one a button is on.
   const buttonProps = {
     size: "small",
@@ -58,13 +61,10 @@ export function SessionActions({
           {...buttonProps}
           variant={isPaused ? "tonal" : "primary"}
           icon={isDockRequired ? DOCK_ICON : "stop"}
-          label={t(
-            isDockRequired ? "home.session.unlock" : "home.session.stop",
-          )}
+          label={t(`home.session.${isTimer ? "cancelTimer" : blockEndAction}`)}
           onPress={() => runCommand(stopSession(session.id))}
+          style={canPause && isDockRequired && styles.fullRow}
         />
-      </Row>
-      <Row wrap>
         {canPause && (
           <Button
             {...buttonProps}
@@ -74,17 +74,19 @@ export function SessionActions({
             onPress={() => setIsChoosingPause(true)}
           />
         )}
-        <Button
-          {...buttonProps}
-          variant="tonal"
-          icon="ticket-outline"
-          label={t("home.session.pass")}
-          onPress={() =>
-            navigation.navigate("PassConfirm", {
-              target: { kind: "session", sessionId: session.id },
-            })
-          }
-        />
+        {isDockRequired && (
+          <Button
+            {...buttonProps}
+            variant="tonal"
+            icon="ticket-outline"
+            label={t("home.session.pass")}
+            onPress={() =>
+              navigation.navigate("PassConfirm", {
+                target: { kind: "session", sessionId: session.id },
+              })
+            }
+          />
+        )}
       </Row>
       {isChoosingPause && (
         <PauseDialog
@@ -100,3 +102,7 @@ export function SessionActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fullRow: { width: "100%" },
+});

@@ -1,14 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
 import { millisecondsInMinute } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 
-import { LostDockLink } from "../../../components/LostDockLink";
 import { MISSED_TIMEOUT_MS } from "../../../core/alarms/occurrences";
 import type { PassTarget } from "../../../models/PassUse";
 import { Banner } from "../../../ui/Banner";
+import { DOCK_ICON } from "../../../ui/Icon";
 
-/** Says how `target` can end without a dock while no pass is available. */
+/** Says how `target` can end while no pass is available. */
 export function NoPassAdvice({ target }: { target: PassTarget }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return target.kind === "ringing" ? (
     <Banner
       severity="info"
@@ -18,6 +20,16 @@ export function NoPassAdvice({ target }: { target: PassTarget }) {
       })}
     />
   ) : (
-    <LostDockLink />
+    <Banner
+      severity="info"
+      icon={DOCK_ICON}
+      message={t("passes.dockNote")}
+      actions={[
+        {
+          label: t("docks.lostDock"),
+          onPress: () => navigation.navigate("Help", { topic: "lostDock" }),
+        },
+      ]}
+    />
   );
 }

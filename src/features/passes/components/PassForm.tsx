@@ -59,7 +59,7 @@ export function PassForm({ target, description, onConfirm }: PassFormProps) {
   const { field, fieldState } = useController({ control, name: "reason" });
   const { discardDialog, leaveScreen } = useDiscardGuard(fieldState.isDirty);
 
-  // A drifting thumb would start the swipe back, which cancels the touch.
+  // A touch that moves would start the swipe back, which cancels the hold.
   const isCounting = countdown !== undefined;
   useEffect(
     () => navigation.setOptions({ gestureEnabled: !isCounting }),

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../ui/Button";
+import { Button } from "../../../ui/Button";
 
 export function LostDockLink() {
   const { t } = useTranslation();
