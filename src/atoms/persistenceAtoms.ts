@@ -19,15 +19,13 @@ export const publishStateAtom = atom(
   null,
   (get, set, nextState: StoredState) => {
     const state = get(storedStateAtom);
-    if (!isEqual(state, nextState)) {
-      const activeState = reuseEqualValues(
-        state.activeState,
-        nextState.activeState,
-      );
-      set(
-        storedStateAtom,
-        reuseEqualValues(state, { ...nextState, activeState }),
-      );
+    const activeState = reuseEqualValues(
+      state.activeState,
+      nextState.activeState,
+    );
+    const sharedState = reuseEqualValues(state, { ...nextState, activeState });
+    if (!isEqual(state, sharedState)) {
+      set(storedStateAtom, sharedState);
     }
   },
 );
@@ -44,11 +42,13 @@ function listKeysToSave(
 export const applyUnsavedStateAtom = atom(
   null,
   (get, set, nextState: StoredState) => {
+    const state = get(storedStateAtom);
+    // Publishes first, so that the unchanged keys compare by identity.
+    set(publishStateAtom, nextState);
     set(
       unsavedKeysAtom,
-      listKeysToSave(get(storedStateAtom), nextState, get(unsavedKeysAtom)),
+      listKeysToSave(state, get(storedStateAtom), get(unsavedKeysAtom)),
     );
-    set(publishStateAtom, nextState);
   },
 );
 

@@ -54,7 +54,12 @@ function isPlausibleFiring(
   );
 }
 
-function listDueInstants(alarm: Alarm, cursorMs: number, now: ZonedInstant) {
+/** Returns the occurrences from `cursorMs` to `now`, and the first one after them. */
+function findOccurrenceInstants(
+  alarm: Alarm,
+  cursorMs: number,
+  now: ZonedInstant,
+) {
   const isOneTime = alarm.repeatDays === 0;
   const dueInstants: number[] = [];
   const startMs = isOneTime
@@ -67,7 +72,7 @@ function listDueInstants(alarm: Alarm, cursorMs: number, now: ZonedInstant) {
     }
     epochMs = getNextOccurrence(alarm, epochMs, now.timeZone);
   }
-  return dueInstants;
+  return { dueInstants, nextOccurrenceAt: epochMs };
 }
 
 function isRepeatAfterZoneChange(
@@ -96,7 +101,11 @@ function advanceAlarm(
   }
   const { epochMs: nowMs, timeZone } = now;
   const cursorMs = getCursor(alarm, activeState, nowMs);
-  const dueInstants = listDueInstants(alarm, cursorMs, now);
+  const { dueInstants, nextOccurrenceAt } = findOccurrenceInstants(
+    alarm,
+    cursorMs,
+    now,
+  );
   const occurrences = dueInstants
     .filter((epochMs) => nowMs - epochMs <= MAX_CATCH_UP_MS)
     .filter((epochMs) => !isOccurrenceSkipped(alarm, epochMs))
@@ -109,14 +118,16 @@ function advanceAlarm(
     }));
 
   const enabled = alarm.repeatDays !== 0 || dueInstants.length === 0;
-  const nextOccurrenceAt = getNextOccurrence(alarm, nowMs, timeZone);
   const isSkipPending = isOccurrenceSkipped(alarm, nextOccurrenceAt);
+  const nextFireAt = isSkipPending
+    ? getNextFiring(alarm, nowMs, timeZone)
+    : nextOccurrenceAt;
   return {
     occurrences,
     alarm: {
       ...alarm,
       enabled,
-      nextFireAt: enabled ? getNextFiring(alarm, nowMs, timeZone) : null,
+      nextFireAt: enabled ? nextFireAt : null,
       skippedOccurrenceAt: isSkipPending ? nextOccurrenceAt : null,
       earlyDismissal: isSkipPending && alarm.earlyDismissal,
       // Is later than `now` only after the clock was set back.

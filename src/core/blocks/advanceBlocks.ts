@@ -1,3 +1,4 @@
+import type { Interval } from "../../models/BlockPlan";
 import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { MAX_CATCH_UP_MS } from "../alarms/advanceAlarms";
 import { listTimerOccurrences } from "../alarms/occurrences";
@@ -72,10 +73,17 @@ function advanceGroup(
   if (session && session.kind !== "scheduled") {
     return state;
   }
+  const listDueWindows = (period: Interval) =>
+    listWindows(state, groupId, period, now.timeZone).filter(
+      (window) => window.endMs > cursorMs && window.startMs <= now.epochMs,
+    );
+  // Only the end of a session needs the week ahead, which is costly to resolve.
+  const elapsedPeriod = { startMs: cursorMs, endMs: now.epochMs };
+  if (!session && listDueWindows(elapsedPeriod).length === 0) {
+    return state;
+  }
   const period = getPlanningPeriod(cursorMs, now.epochMs);
-  const windows = listWindows(state, groupId, period, now.timeZone).filter(
-    (window) => window.endMs > cursorMs && window.startMs <= now.epochMs,
-  );
+  const windows = listDueWindows(period);
 
   let nextState = state;
   if (session && !windows.some((item) => containsInstant(item, cursorMs))) {

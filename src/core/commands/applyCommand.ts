@@ -1,3 +1,5 @@
+import isEqual from "fast-deep-equal";
+
 import { isRefusal, type Refusal } from "../../models/Refusal";
 import type { StoredState } from "../../models/StoredState";
 import { isRinging } from "../alarms/ringing";
@@ -26,5 +28,7 @@ export function applyCommand(
   // from the changed records, so that no rule has to.
   const { now, createId } = context;
   const consistentState = removeDanglingReferences(result, now.epochMs);
-  return advanceState(consistentState, now, [], createId);
+  return isEqual(consistentState, state)
+    ? state
+    : advanceState(consistentState, now, [], createId);
 }
