@@ -9,15 +9,29 @@ import { formatTime } from "./formatTime";
 import { formatWeekday } from "./formatWeekdays";
 import { i18n } from "./i18n";
 
+const MONTH_KEYS = [
+  "january",
+  "february",
+  "march",
+  "april",
+  "may",
+  "june",
+  "july",
+  "august",
+  "september",
+  "october",
+  "november",
+  "december",
+] as const;
 const ADJACENT_DAY_KEYS = ["yesterday", "today", "tomorrow"] as const;
 
 function getDateFields(instant: ZonedInstant, width: "long" | "short") {
   const wallClock = new Date(getWallClockMs(instant));
-  const monthNames = i18n.t(`time.months.${width}`, { returnObjects: true });
+  const monthKey = MONTH_KEYS[wallClock.getUTCMonth()];
   return {
     weekday: formatWeekday(wallClock.getUTCDay(), width),
     day: wallClock.getUTCDate(),
-    month: monthNames[wallClock.getUTCMonth()],
+    month: monthKey && i18n.t(`time.months.${width}.${monthKey}`),
     year: wallClock.getUTCFullYear(),
   };
 }

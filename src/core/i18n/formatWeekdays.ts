@@ -6,18 +6,26 @@ import {
 } from "../time/weekdays";
 import { i18n } from "./i18n";
 
+const WEEKDAY_KEYS = [
+  "sunday",
+  "monday",
+  "tuesday",
+  "wednesday",
+  "thursday",
+  "friday",
+  "saturday",
+] as const;
+
 /** `weekday` is 0 for Sunday. The widths give "Monday", "Mon" and "M". */
 export function formatWeekday(
   weekday: number,
   width: "long" | "short" | "narrow",
 ): string {
-  const name = i18n.t(`time.weekdays.${width}`, { returnObjects: true })[
-    weekday
-  ];
-  if (name === undefined) {
+  const key = WEEKDAY_KEYS[weekday];
+  if (key === undefined) {
     throw new RangeError(`weekday must be 0 to 6, received ${weekday}`);
   }
-  return name;
+  return i18n.t(`time.weekdays.${width}.${key}`);
 }
 
 /** "Once", "Every day", "Weekdays", "Weekends" or "Mon, Wed". */
