@@ -1,16 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { atom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { alarmsAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
 import { getMinuteOfDay } from "../../../core/time/getNextOccurrence";
 import { MAX_ALARM_COUNT } from "../../../models/Alarm";
-import { Card } from "../../../ui/Card";
 import { EmptyState } from "../../../ui/EmptyState";
 import { IconButton } from "../../../ui/IconButton";
+import { Column } from "../../../ui/layout";
 import { ScreenList } from "../../../ui/ScreenList";
 import { SunriseIllustration } from "../../../ui/SunriseIllustration";
 import { TabScreen } from "../../../ui/TabScreen";
+import { spacing } from "../../../ui/theme/spacing";
 import { AlarmCard } from "../components/AlarmCard";
 import { AlarmListHeader } from "../components/AlarmListHeader";
 import { useAlarmActions } from "../hooks/useAlarmActions";
@@ -30,9 +32,9 @@ export function AlarmsScreen() {
   const addAlarm = () => navigation.navigate("AlarmEditor");
 
   const emptyState = (
-    <Card>
+    <Column grow justify="center" style={styles.emptyState}>
       <EmptyState
-        illustration={<SunriseIllustration />}
+        illustration={<SunriseIllustration width={220} />}
         title={t("alarms.empty.title")}
         message={t("alarms.empty.message")}
         action={{
@@ -41,7 +43,7 @@ export function AlarmsScreen() {
           onPress: addAlarm,
         }}
       />
-    </Card>
+    </Column>
   );
 
   return (
@@ -83,3 +85,7 @@ export function AlarmsScreen() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyState: { padding: spacing.xl },
+});
