@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CommandOptions } from "../atoms/commandAtoms";
-import { docksAtom } from "../atoms/stateAtoms";
+import { docksAtom, isRingingAtom } from "../atoms/stateAtoms";
 import { authorizePairing, pairDock } from "../core/commands/dockCommands";
 import { validateNewTag } from "../core/docks/docks";
 import { formatRefusal } from "../core/i18n/formatRefusal";
@@ -38,10 +38,11 @@ export function useDockPairing({ onPaired }: DockPairingOptions = {}) {
   const { runTask } = useExclusiveTask();
   const [pendingPairing, setPendingPairing] = useState<PendingPairing>();
 
-  /** Scans until a tag can be paired. Resolves to null if the user cancels. */
+  /** Scans until a tag can be paired. Resolves to null if it is cancelled. */
   async function scanNewTag(): Promise<string | null> {
     const { tagUid, isCancelled, cause } = await scanTag();
-    if (isCancelled) {
+    // The name prompt would open its keyboard above Ringing.
+    if (isCancelled || store.get(isRingingAtom)) {
       return null;
     }
     const refusal = tagUid && validateNewTag(store.get(docksAtom), tagUid);

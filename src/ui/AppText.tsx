@@ -13,6 +13,8 @@ import {
   type TextVariant,
 } from "./theme/typography";
 
+const TITLE_VARIANTS: TextVariant[] = ["display", "screenTitle", "headline"];
+
 interface AppTextProps extends TextProps {
   children: ReactNode;
   variant?: TextVariant;
@@ -35,7 +37,7 @@ export function AppText({
 }: AppTextProps) {
   const { colors } = useAppTheme();
   const isSecondary = variant === "secondary" || variant === "caption";
-  const isTitle = variant === "display" || variant === "screenTitle";
+  const isTitle = TITLE_VARIANTS.includes(variant);
   return (
     <Text
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_SCALE : MAX_TEXT_SCALE}

@@ -6,6 +6,7 @@ import { Row } from "./layout";
 import { type Tone, toneColors } from "./theme/colors";
 import { radius, spacing } from "./theme/spacing";
 import { useAppTheme } from "./theme/theme";
+import { MAX_TITLE_SCALE } from "./theme/typography";
 
 interface BadgeProps {
   label: string;
@@ -23,7 +24,12 @@ export function Badge({ label, icon, tone = "wake" }: BadgeProps) {
       style={[styles.badge, { backgroundColor: colors[background] }]}
     >
       {icon && <Icon name={icon} size={16} color={foreground} />}
-      <AppText variant="caption" color={foreground} numberOfLines={1}>
+      <AppText
+        variant="caption"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {label}
       </AppText>
     </Row>

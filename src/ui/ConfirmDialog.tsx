@@ -9,7 +9,6 @@ interface ConfirmDialogProps extends Pick<
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
-  loading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -18,7 +17,6 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   destructive,
-  loading,
   onConfirm,
   onCancel,
   ...dialogProps
@@ -33,7 +31,6 @@ export function ConfirmDialog({
         {
           label: confirmLabel,
           variant: destructive ? "destructiveTonal" : "primary",
-          loading,
           onPress: onConfirm,
         },
         { label: cancelLabel ?? t("common.cancel"), onPress: onCancel },

@@ -11,7 +11,6 @@ const VARIANTS = {
   tonal: { foreground: "onSurface", background: "surfaceVariant" },
   plain: { foreground: "primary", background: null },
   muted: { foreground: "onSurfaceVariant", background: null },
-  destructive: { foreground: "error", background: null },
 } as const;
 
 interface IconButtonProps {

@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 export interface RowContentProps {
   title: string;
-  /** A second line. It stays legible while the row is disabled. */
+  /** A second line. Like a value, it stays legible while the row is disabled. */
   hint?: string;
   icon?: IconName;
   iconColor?: ColorName;
@@ -54,13 +54,12 @@ export function ListRow({
         </View>
       )}
       <Column fill>
-        <Row
-          wrap
-          justify="space-between"
-          gap="none"
-          style={[styles.titleLine, dimmedStyle]}
-        >
-          <AppText color={titleColor} weight={titleColor && "medium"}>
+        <Row wrap justify="space-between" gap="none" style={styles.titleLine}>
+          <AppText
+            color={titleColor}
+            weight={titleColor && "medium"}
+            style={dimmedStyle}
+          >
             {title}
           </AppText>
           {value ? <AppText color="onSurfaceVariant">{value}</AppText> : null}

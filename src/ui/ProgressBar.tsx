@@ -12,13 +12,11 @@ import {
 interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
-  color?: ColorName;
   accessibilityLabel?: string;
 }
 
 export function ProgressBar({
   progress,
-  color = "primary",
   accessibilityLabel,
 }: ProgressBarProps) {
   const { colors } = useAppTheme();
@@ -32,7 +30,7 @@ export function ProgressBar({
       style={[styles.track, { backgroundColor: colors.outlineVariant }]}
     >
       <Animated.View
-        style={[styles.bar, { backgroundColor: colors[color] }, widthStyle]}
+        style={[styles.bar, { backgroundColor: colors.primary }, widthStyle]}
       />
     </View>
   );

@@ -12,7 +12,6 @@ interface PromptDialogProps extends Pick<
   initialValue?: string;
   placeholder?: string;
   maxLength?: number;
-  submitLabel?: string;
   /** Resolves to an error message to show at the field. The caller closes the dialog. */
   onSubmit: (text: string) => Promise<string | undefined>;
   onCancel: () => void;
@@ -53,7 +52,6 @@ function OpenPromptDialog({
   initialValue = "",
   placeholder,
   maxLength,
-  submitLabel,
   onSubmit,
   onCancel,
   ...dialogProps
@@ -88,7 +86,7 @@ function OpenPromptDialog({
       onDismiss={onCancel}
       actions={[
         {
-          label: submitLabel ?? t("common.save"),
+          label: t("common.save"),
           loading: isSubmitting,
           onPress: submitText,
         },

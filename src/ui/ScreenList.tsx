@@ -28,5 +28,5 @@ export function ScreenList<Item>({ gap, ...listProps }: ScreenListProps<Item>) {
 const styles = StyleSheet.create({
   // Moves the screen's side margins inside, so that the scroll indicator is at the edge.
   list: { marginHorizontal: -spacing.base },
-  content: { paddingHorizontal: spacing.base },
+  content: { flexGrow: 1, paddingHorizontal: spacing.base },
 });

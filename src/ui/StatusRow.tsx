@@ -15,7 +15,7 @@ export interface StatusRowProps extends ComponentProps<typeof IconLabel> {
 /** One line of status in a card, with an optional link. */
 export function StatusRow({ action, ...labelProps }: StatusRowProps) {
   return (
-    <Row justify="space-between" gap="none" style={styles.row}>
+    <Row wrap gap="none" style={styles.row}>
       <Row shrink style={styles.label}>
         <IconLabel {...labelProps} />
       </Row>
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   // The negative margin aligns the text of the 44-point target with the card's edge.
   action: {
     justifyContent: "center",
-    maxWidth: "50%",
+    marginLeft: "auto",
     marginRight: -spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,

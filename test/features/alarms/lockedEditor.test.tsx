@@ -2,13 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { buildGroup } from "../../support/builders";
 import { getSwitch, pressButton, pressSwitch } from "../../support/controls";
-import { openStoredAlarm, withAlarm } from "./support";
+import { openStoredAlarm, buildAlarmOptions } from "./support";
 
 /** Turns "Require dock" off without saving, then advances into the sleep block. */
 async function editUntilBedtime() {
   const sleepBlock = { groupId: "social", bedtimeMin: 22 * 60, extraMin: 0 };
   const phone = await openStoredAlarm(
-    withAlarm(
+    buildAlarmOptions(
       { sleepBlock },
       { now: "21:58", state: { blockGroups: [buildGroup()] } },
     ),

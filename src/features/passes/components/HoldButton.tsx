@@ -10,6 +10,7 @@ import { AppText } from "../../../ui/AppText";
 import { Figure } from "../../../ui/Figure";
 import { Icon } from "../../../ui/Icon";
 import { DISABLED_OPACITY, spacing } from "../../../ui/theme/spacing";
+import { MAX_TITLE_SCALE } from "../../../ui/theme/typography";
 import { useAnnouncement } from "../../../ui/useAnnouncement";
 import {
   type Countdown,
@@ -111,7 +112,11 @@ export function HoldButton({
           </AppText>
         )}
       </HoldRing>
-      <AppText centered={!compact} color="onSurfaceVariant">
+      <AppText
+        centered={!compact}
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {compact && countdown ? status : label}
       </AppText>
     </Pressable>

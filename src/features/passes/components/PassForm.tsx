@@ -5,6 +5,7 @@ import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { z } from "zod/v3";
 
 import { storedStateAtom } from "../../../atoms/stateAtoms";
@@ -21,6 +22,7 @@ import {
 import { Column } from "../../../ui/layout";
 import { StackScreen } from "../../../ui/StackScreen";
 import { TextField } from "../../../ui/TextField";
+import { MAX_TITLE_SCALE } from "../../../ui/theme/typography";
 import { useDiscardGuard } from "../../../ui/useDiscardGuard";
 import {
   type CountdownMode,
@@ -48,8 +50,10 @@ export function PassForm({ target, description, onConfirm }: PassFormProps) {
   const now = useCurrentInstant(millisecondsInMinute);
   const balance = getPassBalance(useAtomValue(storedStateAtom), now);
   const isAvailable = balance.status === "available";
-  // The keyboard and the storage banner each take a large part of a small screen.
-  const isCompact = useIsKeyboardVisible() || balance.status === "unreadable";
+  const hasLargeText = useWindowDimensions().fontScale > MAX_TITLE_SCALE;
+  // Each of these takes a large part of a small screen.
+  const isCompact =
+    useIsKeyboardVisible() || hasLargeText || balance.status === "unreadable";
   const reportInput = useInteractionReporter();
   const { countdown, startCountdown, cancelCountdown } = useHoldCountdown();
   const { control, trigger, clearErrors } = useForm({
