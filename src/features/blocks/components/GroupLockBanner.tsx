@@ -30,7 +30,7 @@ export function GroupLockBanner({ session }: { session: GroupSession }) {
             onPress: () => runCommand(stopSession(sessionId)),
           },
           {
-            label: t("blocks.emergencyPass"),
+            label: t("passes.title"),
             onPress: () =>
               navigation.navigate("PassConfirm", {
                 target: { kind: "session", sessionId },

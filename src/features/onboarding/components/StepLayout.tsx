@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { StorageBanner } from "../../../components/StorageBanner";
@@ -44,6 +44,9 @@ export function StepLayout({
   secondaryAction,
 }: StepLayoutProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // The line break of a title fits only the default text size.
+  const displayedTitle = fontScale > 1 ? title.replace("\n", " ") : title;
   useAnnouncement(status ? `${title}. ${status.label}` : title);
 
   const header = (
@@ -72,7 +75,7 @@ export function StepLayout({
         </Column>
         <Column align="center" gap="md" style={styles.text}>
           <AppText centered role="heading" variant="display">
-            {title}
+            {displayedTitle}
           </AppText>
           <AppText centered variant="bodyLarge" color="onSurfaceVariant">
             {message}

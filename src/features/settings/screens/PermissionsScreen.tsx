@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { permissionsAtom } from "../../../atoms/deviceAtoms";
 import type { ScreenProps } from "../../../hooks/routes";
@@ -8,6 +9,7 @@ import { usePermissionFix } from "../../../hooks/usePermissionFix";
 import { AppText } from "../../../ui/AppText";
 import { DOCK_ICON } from "../../../ui/Icon";
 import { StackScreen } from "../../../ui/StackScreen";
+import { CARD_PADDING } from "../../../ui/theme/spacing";
 import { PermissionCard } from "../components/PermissionCard";
 import { PERMISSION_ITEMS } from "../permissionItems";
 
@@ -57,9 +59,13 @@ export function PermissionsScreen({ navigation }: ScreenProps<"Permissions">) {
         status={criticalAlertsGranted ? "granted" : "off"}
         fixAction={canFixCriticalAlerts ? openSettingsAction : undefined}
       />
-      <AppText centered variant="secondary">
+      <AppText variant="secondary" style={styles.note}>
         {t("permissions.summary")}
       </AppText>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: CARD_PADDING },
+});

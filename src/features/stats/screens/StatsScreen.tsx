@@ -12,6 +12,7 @@ import { ShortcutCard } from "../../../ui/ShortcutCard";
 import { TabScreen } from "../../../ui/TabScreen";
 import { BlockedHoursCard } from "../components/BlockedHoursCard";
 import { CenteredEmptyState } from "../components/CenteredEmptyState";
+import { ChartIllustration } from "../components/ChartIllustration";
 import { FigureCard } from "../components/FigureCard";
 import { HistoryGate } from "../components/HistoryGate";
 import { WakeRateCard } from "../components/WakeRateCard";
@@ -30,7 +31,7 @@ function StatsContent() {
   if (!stats.hasHistory) {
     return (
       <CenteredEmptyState
-        icon="chart-bar"
+        illustration={<ChartIllustration />}
         title={t("stats.emptyTitle")}
         message={t("stats.empty")}
       />

@@ -38,7 +38,7 @@ export function RunningTimerView({ session, onClose }: RunningTimerViewProps) {
       {session.requireDockToCancel ? (
         <Button
           variant="text"
-          label={t("timer.running.emergencyPass")}
+          label={t("passes.title")}
           onPress={() =>
             navigation.navigate("PassConfirm", {
               target: { kind: "session", sessionId: session.id },

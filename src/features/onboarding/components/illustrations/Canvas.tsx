@@ -19,12 +19,13 @@ interface CanvasProps {
   dock?: DockIllustrationProps & { x: number; y: number; size: number };
 }
 
-/** Scales an illustration to the window, so that its text fits below it. */
+/** Scales an illustration to the window and the text size, so that its text fits below it. */
 export function Canvas({ children, dock }: CanvasProps) {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const scale = Math.min(
     (width - 2 * spacing.base) / CANVAS_WIDTH,
-    (height * MAX_WINDOW_HEIGHT_FRACTION) / CANVAS_HEIGHT,
+    (height * MAX_WINDOW_HEIGHT_FRACTION) /
+      (CANVAS_HEIGHT * Math.max(1, fontScale)),
   );
   return (
     <View aria-hidden>
