@@ -109,3 +109,26 @@ test("commands that overlap run in order", async () => {
 
   expect(app.state.alarms).toMatchObject([{ id: "first" }, { id: "second" }]);
 });
+
+test("a scan ends an alarm while the stop log is unreadable", async () => {
+  const { phone, runWithScan } = await startHeadlessPhone({
+    now: "06:01",
+    state,
+  });
+  phone.faults.failingCalls = ["systemAlarmScheduler.readStopLog"];
+
+  await runWithScan(dismissWithDock(), hallDock);
+
+  expect(phone.isAudible()).toBe(false);
+});
+
+test("a failed read of the Screen Time status ends no block", async () => {
+  const { phone, app } = await startHeadlessPhone({ state });
+  await app.runCommand(blockGroup("social"));
+  await phone.advanceTo("05:01");
+  phone.faults.failingCalls = ["screenTimeGate.getAuthorizationStatus"];
+
+  await phone.openApp();
+
+  expect(app.state.activeState.sessions).toHaveLength(1);
+});

@@ -124,3 +124,12 @@ test("unpairing leaves an alarm its other chosen docks", async () => {
 
   expect(app.state.alarms[0].acceptedDockIds).toEqual(["desk"]);
 });
+
+test.each([
+  ["renaming", updateDock("desk", { name: "Study" })],
+  ["unpairing", unpairDock("desk")],
+])("%s a dock that is not paired is refused", async (_action, command) => {
+  const { app } = await startHeadlessPhone();
+
+  expect(await app.runCommand(command)).toEqual({ code: "recordNotFound" });
+});

@@ -3,6 +3,7 @@ import {
   deleteGroup,
   saveGroup,
 } from "../../../src/core/commands/groupCommands";
+import { blockGroup } from "../../../src/core/commands/sessionCommands";
 import {
   buildActiveSession,
   buildAlarm,
@@ -105,4 +106,25 @@ test("deleting a blocked group that needs no dock lifts its shield and keeps its
 
   expect(phone.isAppShielded("Chatter")).toBe(false);
   expect(phone.readStored("sessions")).toMatchObject([{ endedBy: "cancel" }]);
+});
+
+test("a group without apps cannot be blocked", async () => {
+  const { app } = await startHeadlessPhone({
+    state: { blockGroups: [buildGroup({ selection: null })] },
+  });
+
+  expect(await app.runCommand(blockGroup("social"))).toEqual({
+    code: "selectionEmpty",
+  });
+});
+
+test("blocking a group needs Screen Time access", async () => {
+  const { app } = await startHeadlessPhone({
+    state: { blockGroups: [buildGroup()] },
+    permissions: { screenTime: "denied" },
+  });
+
+  expect(await app.runCommand(blockGroup("social"))).toEqual({
+    code: "screenTimeRequired",
+  });
 });

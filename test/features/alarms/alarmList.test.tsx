@@ -130,3 +130,17 @@ test("the header's button opens Settings", async () => {
 
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
 });
+
+test("Try again removes the sync banner once iOS accepts the alarm", async () => {
+  const phone = await openAlarms(
+    buildAlarmOptions(
+      {},
+      { faults: { failingCalls: ["systemAlarmScheduler.scheduleAlarm"] } },
+    ),
+  );
+  phone.faults.failingCalls = [];
+
+  await pressButton("Try again");
+
+  expect(screen.queryByText("iOS couldn’t set an alarm")).toBeNull();
+});

@@ -100,3 +100,14 @@ describe("after Start over", () => {
     expect(phone.isAudible()).toBe(false);
   });
 });
+
+test("cancelling Start over keeps the unreadable value", async () => {
+  const { phone } = await renderWithCorruptDocks();
+  await pressButton("Try again");
+  await pressButton("Start over");
+
+  await pressButton("Cancel");
+
+  expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+  expect(phone.storage.entries.docks).toBe("{corrupt");
+});
