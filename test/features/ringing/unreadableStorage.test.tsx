@@ -67,7 +67,7 @@ describe("after a successful retry", () => {
 });
 
 test("Start over appears only after a retry has failed", async () => {
-  const { phone } = await renderWithCorruptDocks();
+  await renderWithCorruptDocks();
   expect(screen.queryByText("Start over")).toBeNull();
 
   await pressButton("Try again");

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { version } from "../../../package.json";
-import { openSettings } from "./openSettings";
+import { openSettings } from "./support";
 
 test("About shows the version of package.json", async () => {
   await openSettings({}, "About");

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "../../support/controls";
-import { openSettings } from "./openSettings";
+import { openSettings } from "./support";
 
 const PERMISSIONS = [
   ["notifications", "Notifications"],

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { darkColors, lightColors } from "../../../src/ui/theme/colors";
 import { buildGroup } from "../../support/builders";
 import { getButton, pressButton, pressRadio } from "../../support/controls";
-import { openSettings } from "./openSettings";
+import { openSettings } from "./support";
 
 test.each(["Docks", "Sounds", "Permissions", "Help", "About"])(
   "the %s row opens its screen",

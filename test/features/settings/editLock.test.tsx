@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildAlarm, deskDock, hallDock } from "../../support/builders";
 import { getButton, pressRadio } from "../../support/controls";
-import { openSettings } from "./openSettings";
+import { openSettings } from "./support";
 
 const ROW_NAME = /^Lock before ringing/;
 

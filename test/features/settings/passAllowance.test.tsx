@@ -8,7 +8,7 @@ import {
   hallDock,
 } from "../../support/builders";
 import { pressButton, pressRadio } from "../../support/controls";
-import { openSettings } from "./openSettings";
+import { openSettings } from "./support";
 
 const ROW_NAME = /^Emergency passes/;
 const LOCK_MESSAGE =

@@ -1,5 +1,5 @@
-import { createSelection } from "../../dev/phone/selections";
-import { MINUTE_MS } from "../support/time";
+import { createSelection } from "../../../dev/phone/selections";
+import { MINUTE_MS } from "../../support/time";
 import { buildGroupPlan, openFakes } from "./phoneFixtures";
 
 const { selectionToken, restrictions } = buildGroupPlan();

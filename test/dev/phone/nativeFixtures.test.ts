@@ -1,7 +1,7 @@
-import { decideStop } from "../../dev/phone/system/decideStop";
-import groupStatuses from "../fixtures/native/group-statuses.json";
-import stopDecisions from "../fixtures/native/stop-decisions.json";
-import { MINUTE_MS } from "../support/time";
+import { decideStop } from "../../../dev/phone/system/decideStop";
+import groupStatuses from "../../fixtures/native/group-statuses.json";
+import stopDecisions from "../../fixtures/native/stop-decisions.json";
+import { MINUTE_MS } from "../../support/time";
 import { buildGroupPlan, openFakes } from "./phoneFixtures";
 
 test.each(stopDecisions)(

@@ -1,10 +1,10 @@
-import { createSelection } from "../../dev/phone/selections";
-import type { ScheduledNotification } from "../../src/core/platform/NotificationScheduler";
-import type { AlarmPlan, SystemAlarm } from "../../src/models/AlarmPlan";
-import type { GroupPlan } from "../../src/models/BlockPlan";
-import type { PhoneOptions } from "../support/createPhoneSeed";
-import { createTestPhone } from "../support/createTestPhone";
-import { MINUTE_MS, toEpochMs } from "../support/time";
+import { createSelection } from "../../../dev/phone/selections";
+import type { ScheduledNotification } from "../../../src/core/platform/NotificationScheduler";
+import type { AlarmPlan, SystemAlarm } from "../../../src/models/AlarmPlan";
+import type { GroupPlan } from "../../../src/models/BlockPlan";
+import type { PhoneOptions } from "../../support/createPhoneSeed";
+import { createTestPhone } from "../../support/createTestPhone";
+import { MINUTE_MS, toEpochMs } from "../../support/time";
 
 /** Returns the fakes of one launch, with no app behind them. */
 export async function openFakes(options?: PhoneOptions) {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "../support/renderApp";
+import { renderApp } from "./renderApp";
 
 test("the rendered app unmounts at a force quit and mounts at the next launch", async () => {
   const phone = await renderApp();

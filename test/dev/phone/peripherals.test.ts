@@ -1,8 +1,8 @@
-import { SCAN_TIMEOUT_MS } from "../../src/core/platform/DockReader";
-import { DEFAULT_SOUND } from "../../src/core/sounds/builtInSounds";
-import { hallDock } from "../support/builders";
-import { buildFile } from "../support/buildFile";
-import { toEpochMs } from "../support/time";
+import { SCAN_TIMEOUT_MS } from "../../../src/core/platform/DockReader";
+import { DEFAULT_SOUND } from "../../../src/core/sounds/builtInSounds";
+import { hallDock } from "../../support/builders";
+import { buildFile } from "../../support/buildFile";
+import { toEpochMs } from "../../support/time";
 import { openFakes } from "./phoneFixtures";
 
 const timerActivity = {

@@ -1,4 +1,4 @@
-import { toEpochMs } from "../support/time";
+import { toEpochMs } from "../../support/time";
 import {
   buildAlarmPlan,
   buildNotification,

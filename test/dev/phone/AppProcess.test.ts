@@ -1,5 +1,5 @@
-import { DEFAULT_SOUND } from "../../src/core/sounds/builtInSounds";
-import { HOUR_MS, toEpochMs } from "../support/time";
+import { DEFAULT_SOUND } from "../../../src/core/sounds/builtInSounds";
+import { HOUR_MS, toEpochMs } from "../../support/time";
 import { buildNotification, openFakes } from "./phoneFixtures";
 
 const playback = { source: DEFAULT_SOUND, volume: 1, loop: true };

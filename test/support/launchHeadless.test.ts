@@ -1,7 +1,7 @@
 import { refreshState } from "../../src/core/commands/lifecycleCommands";
-import { buildAlarm } from "../support/builders";
-import { createTestPhone } from "../support/createTestPhone";
-import { launchHeadless } from "../support/launchHeadless";
+import { buildAlarm } from "./builders";
+import { createTestPhone } from "./createTestPhone";
+import { launchHeadless } from "./launchHeadless";
 
 test("the headless app restarts when the phone launches it again", async () => {
   const phone = createTestPhone({ state: { alarms: [buildAlarm()] } });
