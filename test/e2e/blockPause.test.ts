@@ -17,9 +17,10 @@ test("the shield returns after a pause while the app is closed", async () => {
   await phone.getButton("Resume block").waitFor();
   await phone.pressPanelButton("Force quit");
   await phone.advanceTo("10:10");
-  expect(await phone.getButton("Chatter").count()).toBe(1);
+  expect(await phone.isAppShielded("Chatter")).toBe(false);
 
   await phone.advanceTo("10:20");
 
-  expect(await phone.getButton("Chatter, restricted").count()).toBe(1);
+  await phone.getButton("Chatter, restricted").waitFor();
+  expect(await phone.isAppShielded("Chatter")).toBe(true);
 });

@@ -34,9 +34,7 @@ test("a new user's dock alarm rings after a force quit and ends only at its dock
 
   await phone.pressButtons("Scan dock");
   await phone.presentTag("Hall");
-  await phone.waitForSound("none");
   await phone.screen.getByText("You’re up").waitFor();
-  expect(await phone.readStored("wakeEvents")).toMatchObject([
-    { method: "dock" },
-  ]);
+  await phone.waitForSound("none");
+  expect(await phone.waitForWakeEvents()).toMatchObject([{ method: "dock" }]);
 });

@@ -1,5 +1,5 @@
 import { buildAlarm, buildGroup } from "../support/builders";
-import { toEpochMs } from "../support/time";
+import { MINUTE_MS, toEpochMs } from "../support/time";
 import { setUpPreview } from "./support/setUpPreview";
 
 const openPhone = setUpPreview();
@@ -15,14 +15,12 @@ test("one scan ends the alarm and, 30 minutes later, the night's block", async (
     now: EVENING,
     state: { alarms: [alarm], blockGroups: [buildGroup()] },
   });
-  const countShieldedApps = () =>
-    phone.getButton("Chatter, restricted").count();
   await phone.screen.getByText("Ready to ring, even on silent").waitFor();
   await phone.pressPanelButton("Force quit");
-  expect(await countShieldedApps()).toBe(0);
+  expect(await phone.isAppShielded("Chatter")).toBe(false);
 
   await phone.advanceTo("2027-01-10 22:00");
-  expect(await countShieldedApps()).toBe(1);
+  expect(await phone.isAppShielded("Chatter")).toBe(true);
 
   await phone.advanceTo("06:00");
   await phone.waitForSound(/system alarm/);
@@ -35,12 +33,13 @@ test("one scan ends the alarm and, 30 minutes later, the night's block", async (
   await phone.pressButtons("Scan dock");
   await phone.presentTag("Hall");
   await phone.waitForSound("none");
+  const [{ dismissedAt }] = await phone.waitForWakeEvents();
   await phone.pressPanelButton("Force quit");
 
-  await phone.advanceTo("06:29");
-  expect(await countShieldedApps()).toBe(1);
-  await phone.advanceTo("06:32");
-  expect(await countShieldedApps()).toBe(0);
+  await phone.advanceTo(dismissedAt + 29 * MINUTE_MS);
+  expect(await phone.isAppShielded("Chatter")).toBe(true);
+  await phone.advanceTo(dismissedAt + 32 * MINUTE_MS);
+  expect(await phone.isAppShielded("Chatter")).toBe(false);
 
   await phone.pressPanelButton("Open app");
   await phone.screen.getByRole("tab", { name: "Stats" }).click();

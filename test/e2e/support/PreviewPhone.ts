@@ -3,6 +3,7 @@ import type { FrameLocator, Locator, Page } from "playwright-core";
 import { formatLocalDateTime } from "../../../dev/phone/localDateTime";
 import type { PhoneState } from "../../../dev/phone/PhoneState";
 import type { SAMPLE_TAG_UIDS } from "../../../dev/phone/sampleTags";
+import { isAppShielded } from "../../../dev/phone/system/managedSettings";
 import {
   SAVED_ENTRIES_KEY,
   SAVED_PHONE_KEY,
@@ -134,6 +135,23 @@ export class PreviewPhone {
       : parseValue(key, rawValue);
   }
 
+  /** The app appends to its history only after it has synced the device. */
+  async waitForWakeEvents(): Promise<StoredValues["wakeEvents"]> {
+    await this.page.waitForFunction(
+      (key) =>
+        JSON.parse(localStorage.getItem(key) ?? "{}").wakeEvents?.includes(
+          "firedAt",
+        ),
+      SAVED_ENTRIES_KEY,
+    );
+    return this.readStored("wakeEvents");
+  }
+
+  /** Reads the phone's state, because its Home Screen is redrawn only at the next tick. */
+  async isAppShielded(appName: string): Promise<boolean> {
+    return isAppShielded(await this.readPhoneState(), appName);
+  }
+
   /** Saves a picture of the phone's screen alone. */
   async saveScreenshot(path: string): Promise<void> {
     await this.screen
@@ -158,6 +176,8 @@ export class PreviewPhone {
   }
 
   private async waitUntilIdle(): Promise<void> {
-    await this.panel.locator('[aria-busy="false"]').waitFor();
+    await this.panel
+      .locator('[aria-busy="false"]')
+      .waitFor({ timeout: LOAD_TIMEOUT_MS });
   }
 }
