@@ -108,7 +108,10 @@ export const scenes: Scene[] = [
   },
   {
     name: "revoked",
-    options: scheduledBlock,
+    options: {
+      now: "14:18",
+      state: { ...state, activeState: { screenTimeWasGranted: true } },
+    },
     async prepare(phone) {
       await phone.panel.getByLabel("Screen Time").selectOption("denied");
       await phone.screen.getByText(/access was turned off/).waitFor();

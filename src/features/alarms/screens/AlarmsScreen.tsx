@@ -1,18 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { atom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { alarmsAtom, unreadableKeysAtom } from "../../../atoms/stateAtoms";
 import { getMinuteOfDay } from "../../../core/time/getNextOccurrence";
 import { MAX_ALARM_COUNT } from "../../../models/Alarm";
-import { EmptyState } from "../../../ui/EmptyState";
+import { CenteredEmptyState } from "../../../ui/CenteredEmptyState";
 import { IconButton } from "../../../ui/IconButton";
-import { Column } from "../../../ui/layout";
 import { ScreenList } from "../../../ui/ScreenList";
 import { SunriseIllustration } from "../../../ui/SunriseIllustration";
 import { TabScreen } from "../../../ui/TabScreen";
-import { spacing } from "../../../ui/theme/spacing";
 import { AlarmCard } from "../components/AlarmCard";
 import { AlarmListHeader } from "../components/AlarmListHeader";
 import { useAlarmActions } from "../hooks/useAlarmActions";
@@ -32,18 +29,16 @@ export function AlarmsScreen() {
   const addAlarm = () => navigation.navigate("AlarmEditor");
 
   const emptyState = (
-    <Column grow justify="center" style={styles.emptyState}>
-      <EmptyState
-        illustration={<SunriseIllustration width={220} />}
-        title={t("alarms.empty.title")}
-        message={t("alarms.empty.message")}
-        action={{
-          label: t("alarms.empty.action"),
-          icon: "plus",
-          onPress: addAlarm,
-        }}
-      />
-    </Column>
+    <CenteredEmptyState
+      illustration={<SunriseIllustration width={220} />}
+      title={t("alarms.empty.title")}
+      message={t("alarms.empty.message")}
+      action={{
+        label: t("alarms.empty.action"),
+        icon: "plus",
+        onPress: addAlarm,
+      }}
+    />
   );
 
   return (
@@ -85,7 +80,3 @@ export function AlarmsScreen() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  emptyState: { padding: spacing.xl },
-});

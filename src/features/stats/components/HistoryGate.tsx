@@ -7,8 +7,8 @@ import {
   unreadableKeysAtom,
 } from "../../../atoms/stateAtoms";
 import type { StorageKey } from "../../../models/StoredState";
+import { CenteredEmptyState } from "../../../ui/CenteredEmptyState";
 import { LoadingState } from "../../../ui/LoadingState";
-import { CenteredEmptyState } from "./CenteredEmptyState";
 
 interface HistoryGateProps {
   requiredKeys: readonly StorageKey[];

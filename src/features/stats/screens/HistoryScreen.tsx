@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { StorageBanner } from "../../../components/StorageBanner";
 import type { ScreenProps } from "../../../hooks/routes";
+import { CenteredEmptyState } from "../../../ui/CenteredEmptyState";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
 import { StackScreen } from "../../../ui/StackScreen";
 import { SunriseIllustration } from "../../../ui/SunriseIllustration";
 import { passHistoryAtom, wakeHistoryAtom } from "../atoms";
-import { CenteredEmptyState } from "../components/CenteredEmptyState";
 import { HistoryGate } from "../components/HistoryGate";
 import { HistoryList } from "../components/HistoryList";
 import { PassUseRow, WakeEventRow } from "../components/historyRows";

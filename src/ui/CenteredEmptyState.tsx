@@ -1,9 +1,9 @@
 import type { ComponentProps } from "react";
 import { StyleSheet } from "react-native";
 
-import { EmptyState } from "../../../ui/EmptyState";
-import { Column } from "../../../ui/layout";
-import { spacing } from "../../../ui/theme/spacing";
+import { EmptyState } from "./EmptyState";
+import { Column } from "./layout";
+import { spacing } from "./theme/spacing";
 
 export function CenteredEmptyState(props: ComponentProps<typeof EmptyState>) {
   return (
