@@ -90,8 +90,8 @@ export function ClockControls({
         Time zone
         <select
           value={state.timeZone}
-          onChange={({ target }) =>
-            changeSetting(() => phone.setTimeZone(target.value))
+          onChange={({ target: { value } }) =>
+            changeSetting(() => phone.setTimeZone(value))
           }
         >
           {[...new Set([...TIME_ZONES, state.timeZone])].map((timeZone) => (

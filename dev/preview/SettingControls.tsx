@@ -90,9 +90,9 @@ export function SettingControls({
             {label}
             <select
               value={permissions[name]}
-              onChange={({ target }) =>
+              onChange={({ target: { value } }) =>
                 changeSetting(() =>
-                  phone.setPermission(name, target.value as PermissionStatus),
+                  phone.setPermission(name, value as PermissionStatus),
                 )
               }
             >
