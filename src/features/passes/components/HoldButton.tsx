@@ -21,7 +21,7 @@ import { HoldRing } from "./HoldRing";
 
 const COMPACT_RING_SIZE = 72;
 const MAX_RING_SIZE = 190;
-const RING_TO_WINDOW_HEIGHT_RATIO = 0.24;
+const RING_TO_WINDOW_HEIGHT_RATIO = 0.27;
 /** Tolerates the movement of a touch during the hold, in points. */
 const PRESS_RETENTION_OFFSET = 80;
 
