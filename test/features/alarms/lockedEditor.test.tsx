@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildGroup } from "../../support/builders";
 import { getSwitch, pressButton, pressSwitch } from "../../support/controls";
-import { openStoredAlarm, buildAlarmOptions } from "./support";
+import { buildAlarmOptions, openStoredAlarm } from "./support";
 
 /** Turns "Require dock" off without saving, then advances into the sleep block. */
 async function editUntilBedtime() {
