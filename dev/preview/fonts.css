@@ -19,5 +19,5 @@
 
 @font-face {
   font-family: "MaterialDesignIcons";
-  src: url("../../assets/fonts/MaterialDesignIcons.ttf");
+  src: url("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf");
 }

@@ -1,32 +1,15 @@
-import { StyleSheet, Text } from "react-native";
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from "@react-native-vector-icons/material-design-icons/static";
 
-import { ICON_CODE_POINTS } from "./iconCodePoints";
 import type { ColorName } from "./theme/colors";
 import { useAppTheme } from "./theme/theme";
 
-export type IconName = keyof typeof ICON_CODE_POINTS;
+export type IconName = MaterialDesignIconsIconName;
 
 /** The waves that stand for a dock throughout the app. */
 export const DOCK_ICON: IconName = "contactless-payment";
-
-interface GlyphProps {
-  name: IconName;
-  size: number;
-  color?: string;
-}
-
-function Glyph({ name, size, color }: GlyphProps) {
-  return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      selectable={false}
-      style={[styles.glyph, { fontSize: size, color }]}
-    >
-      {String.fromCodePoint(ICON_CODE_POINTS[name])}
-    </Text>
-  );
-}
 
 interface IconProps {
   name: IconName;
@@ -41,7 +24,14 @@ export function Icon({
   color = "onSurfaceVariant",
 }: IconProps) {
   const { colors } = useAppTheme();
-  return <Glyph name={name} size={size} color={colors[color]} />;
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
 }
 
 /** Makes Paper's own components draw their icons with the same font. */
@@ -54,9 +44,12 @@ export const paperSettings = {
     name: string;
     size: number;
     color?: string;
-  }) => <Glyph name={name as IconName} size={size} color={color} />,
+  }) => (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name as IconName}
+      size={size}
+      color={color}
+    />
+  ),
 };
-
-const styles = StyleSheet.create({
-  glyph: { fontFamily: "MaterialDesignIcons" },
-});

@@ -5,6 +5,10 @@ import { MAX_SELECTION_COUNT } from "../../src/models/BlockGroup";
 import { findCaptures, listFiles } from "./support/projectFiles";
 import { appTarget, targets } from "./support/xcodeProject";
 
+/** The pod of the icon package copies this font into the app. */
+const ICON_FONT_DIRECTORY =
+  "../node_modules/@react-native-vector-icons/material-design-icons/fonts";
+
 function listFileNames(paths: string[], extension: string) {
   return paths
     .filter((path) => path.endsWith(extension))
@@ -33,8 +37,10 @@ describe.each(targets)("target $name", (target) => {
   const registeredFonts = infoPlist.UIAppFonts ?? [];
 
   test("registers exactly the fonts that it bundles", () => {
+    const podPaths = target === appTarget ? listFiles(ICON_FONT_DIRECTORY) : [];
+
     expect([...registeredFonts].sort()).toEqual(
-      listFileNames(resourcePaths, ".ttf"),
+      listFileNames([...resourcePaths, ...podPaths], ".ttf"),
     );
   });
 
