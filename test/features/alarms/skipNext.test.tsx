@@ -69,3 +69,12 @@ test("the editor ignores the skip once the time is changed", async () => {
 
   expect(screen.getByText("Rings in 1 h 15 min")).toBeOnTheScreen();
 });
+
+test("the second tap of a double tap on Skip next does not undo it", async () => {
+  await openAlarms(buildAlarmOptions());
+
+  await pressButton("Skip next");
+  await pressButton("Undo skip");
+
+  expect(screen.getByText("Skipping 6:00 AM today")).toBeOnTheScreen();
+});

@@ -95,3 +95,22 @@ test("a group without apps offers its editor instead of Block now", async () => 
 
   expect(getButton("Apps and websites, Choose")).toBeOnTheScreen();
 });
+
+test("the second tap of a double tap on Block now does not stop the block", async () => {
+  const phone = await openBlocks({ state: { blockGroups: plainGroups } });
+
+  await pressButton("Block now, Social");
+  await pressButton("Stop, Social");
+
+  expect(phone.isAppShielded("Chatter")).toBe(true);
+});
+
+test("Stop works a second after Block now", async () => {
+  const phone = await openBlocks({ state: { blockGroups: plainGroups } });
+  await pressButton("Block now, Social");
+
+  await phone.advanceBy(1_000);
+  await pressButton("Stop, Social");
+
+  expect(phone.isAppShielded("Chatter")).toBe(false);
+});

@@ -6,6 +6,7 @@ import { AlreadyUpButton } from "../../../components/AlreadyUpButton";
 import { canDismissEarly } from "../../../core/alarms/earlyDismissal";
 import { canSkipNext } from "../../../core/alarms/skipNext";
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
+import { useDoubleTapGuard } from "../../../hooks/useDoubleTapGuard";
 import { useFormatters } from "../../../hooks/useFormatters";
 import type { Alarm } from "../../../models/Alarm";
 import { Divider } from "../../../ui/Divider";
@@ -25,6 +26,7 @@ export function AlarmStatus({ alarm, actions }: AlarmStatusProps) {
   const { formatTimeAndDay } = useFormatters();
   const now = useCurrentInstant(millisecondsInMinute);
   const lock = useAlarmLock(alarm);
+  const ignoreDoubleTap = useDoubleTapGuard();
 
   function getSkipStatus(skippedAt: number): StatusRowProps {
     const timeAndDay = formatTimeAndDay(skippedAt, now);
@@ -41,7 +43,7 @@ export function AlarmStatus({ alarm, actions }: AlarmStatusProps) {
           action: {
             label: t("alarms.card.undo"),
             accessibilityLabel: t("alarms.card.undoSkip"),
-            onPress: () => actions.undoSkip(alarm),
+            onPress: ignoreDoubleTap(() => actions.undoSkip(alarm)),
           },
         };
   }
@@ -55,7 +57,7 @@ export function AlarmStatus({ alarm, actions }: AlarmStatusProps) {
       canSkipNext(alarm) && lock !== "sleepBlock"
         ? {
             label: t("alarms.card.skipNext"),
-            onPress: () => actions.skipNext(alarm),
+            onPress: ignoreDoubleTap(() => actions.skipNext(alarm)),
           }
         : undefined;
     if (lock) {

@@ -7,6 +7,7 @@ import {
 } from "../../../core/commands/sessionCommands";
 import { useAsyncDialog } from "../../../hooks/useAsyncDialog";
 import { useCommand } from "../../../hooks/useCommand";
+import { useDoubleTapGuard } from "../../../hooks/useDoubleTapGuard";
 import type { BlockGroup } from "../../../models/BlockGroup";
 import { Button } from "../../../ui/Button";
 import { DOCK_ICON } from "../../../ui/Icon";
@@ -33,6 +34,7 @@ export function GroupActionButton({
   const session = useGroupSession(group.id);
   const { runCommand, commandDialog } = useCommand();
   const { showDialog, dialog } = useAsyncDialog();
+  const ignoreDoubleTap = useDoubleTapGuard();
 
   async function startBlock() {
     const isConfirmed =
@@ -71,7 +73,7 @@ export function GroupActionButton({
           action: label,
           groupName: group.name,
         })}
-        onPress={onPress}
+        onPress={ignoreDoubleTap(onPress)}
         style={styles.button}
       />
       {dialog}
