@@ -1,8 +1,10 @@
-import { minutesInHour } from "date-fns/constants";
+import { millisecondsInHour, minutesInHour } from "date-fns/constants";
 
 import type { AlarmTime } from "../../models/Alarm";
 import { getLocalTime, resolveLocalTime } from "./localTime";
 import { getWeekday, hasWeekday } from "./weekdays";
+
+const MAX_DST_GAP_MS = 2 * millisecondsInHour;
 
 export function getMinuteOfDay(time: { hour: number; minute: number }): number {
   return time.hour * minutesInHour + time.minute;
@@ -23,9 +25,11 @@ export function getNextOccurrence(
 ): number {
   const { repeatDays } = alarmTime;
   const minuteOfDay = getMinuteOfDay(alarmTime);
-  // Starts one day early: a DST gap can move that day's time past midnight.
-  const firstDayNumber =
-    getLocalTime({ epochMs: afterMs, timeZone }).dayNumber - 1;
+  // A DST gap can move a time of the previous day past midnight.
+  const firstDayNumber = getLocalTime({
+    epochMs: afterMs - MAX_DST_GAP_MS,
+    timeZone,
+  }).dayNumber;
   for (let dayNumber = firstDayNumber; ; dayNumber += 1) {
     if (repeatDays === 0 || hasWeekday(repeatDays, getWeekday(dayNumber))) {
       const epochMs = resolveLocalTime({ dayNumber, minuteOfDay }, timeZone);

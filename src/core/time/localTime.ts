@@ -109,6 +109,9 @@ export function resolveLocalTime(
   if (offsetBeforeMs === offsetAfterMs) {
     return wallClockMs - offsetBeforeMs;
   }
+  if (offsetBeforeMs === offsetAfterMs) {
+    return wallClockMs - offsetBeforeMs;
+  }
   const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
     (offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
   );
