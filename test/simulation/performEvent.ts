@@ -83,7 +83,7 @@ async function runStopIntent(simulation: Simulation, run: () => Promise<void>) {
   simulation.observer.invalidate();
 }
 
-export async function performPhoneEvent(
+async function performPhoneEvent(
   simulation: Simulation,
   event: PhoneEvent,
 ): Promise<void> {

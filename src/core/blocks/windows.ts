@@ -105,7 +105,7 @@ export function findActiveSleepAlarm(
 }
 
 /** Returns what ending a session of the group at `now` releases. */
-export function getReleaseInterval(
+function getReleaseInterval(
   state: StoredState,
   groupId: string,
   now: ZonedInstant,

@@ -22,7 +22,7 @@ import type { Command, CommandContext } from "./Command";
 import { validateEditLock } from "./requireScan";
 
 /** Only an alarm with a sleep block also needs `BLOCK_KEYS`. */
-export const ALARM_EDIT_KEYS: readonly StorageKey[] = [
+const ALARM_EDIT_KEYS: readonly StorageKey[] = [
   "alarms",
   "activeState",
   "docks",

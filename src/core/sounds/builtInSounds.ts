@@ -16,7 +16,7 @@ export const BUILT_IN_SOUNDS: readonly Sound[] = [
   defineSound("klaxon", "Klaxon", 8),
 ];
 
-export function findBuiltInSound(soundId: string): Sound | undefined {
+function findBuiltInSound(soundId: string): Sound | undefined {
   return BUILT_IN_SOUNDS.find((sound) => sound.id === soundId);
 }
 

@@ -19,7 +19,7 @@ export interface ReadResult {
   unreadableKeys: StorageKey[];
 }
 
-export function pickValues(
+function pickValues(
   state: StoredState,
   keys: readonly StorageKey[],
 ): Partial<StoredValues> {

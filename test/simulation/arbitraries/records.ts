@@ -26,7 +26,7 @@ const dayMask = fc.oneof(
   fc.integer({ min: 1, max: 127 }),
 );
 
-export const groupId = fc.constantFrom(...GROUP_IDS);
+const groupId = fc.constantFrom(...GROUP_IDS);
 
 const sleepBlock = fc.record({
   groupId,
