@@ -3,6 +3,7 @@ import isEqual from "fast-deep-equal";
 import { isRefusal, type Refusal } from "../../models/Refusal";
 import type { StoredState } from "../../models/StoredState";
 import { isRinging } from "../alarms/ringing";
+import { advanceBlocks } from "../blocks/advanceBlocks";
 import { areKeysReadable } from "../storage/storageKeys";
 import { advanceState } from "./advanceState";
 import type { Command, CommandContext } from "./Command";
@@ -28,7 +29,10 @@ export function applyCommand(
   // from the changed records, so that no rule has to.
   const { now, createId } = context;
   const consistentState = removeDanglingReferences(result, now.epochMs);
+  if (!isEqual(consistentState.alarms, state.alarms)) {
+    return advanceState(consistentState, now, [], createId);
+  }
   return isEqual(consistentState, state)
     ? state
-    : advanceState(consistentState, now, [], createId);
+    : advanceBlocks(consistentState, now, createId);
 }
