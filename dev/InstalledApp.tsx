@@ -3,7 +3,7 @@ import { useSyncExternalStore } from "react";
 import { App } from "../src/app/App";
 import type { SimulatedPhone } from "./phone/SimulatedPhone";
 
-/** Mounts the app anew at each launch, and nothing while it is closed. */
+/** Remounts the app at each launch, and renders nothing while it is closed. */
 export function InstalledApp({ phone }: { phone: SimulatedPhone }) {
   const dependencies = useSyncExternalStore(
     phone.onLaunchOrExit,

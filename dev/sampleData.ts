@@ -42,7 +42,7 @@ function createWakeEvent(
   };
 }
 
-/** Returns a well-used app: two docks, four alarms, three groups and 30 days of history. */
+/** Returns two docks, four alarms, three groups and 30 days of history. */
 export function createSampleData(now: ZonedInstant): StoredValues {
   const today = getLocalTime(now).dayNumber;
   const resolveTime = (daysAgo: number, minuteOfDay: number) =>

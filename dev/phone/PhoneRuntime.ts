@@ -6,10 +6,10 @@ import { createDependencies, type PhoneHost } from "./fakes/createDependencies";
 import type { PhoneState } from "./PhoneState";
 import { runTimeline, setWallClock } from "./system/timeline";
 
-/** The passing of time and the app's life cycle. */
+/** Advances the simulated time and runs the app's life cycle. */
 export class PhoneRuntime {
   readonly device: Device;
-  /** Those of the current launch; null while the app is closed. */
+  /** The fakes of the current launch; null while the app is closed. */
   dependencies: AppDependencies | null = null;
   launchCount = 0;
   protected process: AppProcess | null = null;

@@ -1,16 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
-import {
-  getLocalTime,
-  getWallClockMs,
-  resolveLocalTime,
-  type ZonedInstant,
-} from "../../src/core/time/localTime";
-
-/** Returns the local time as `yyyy-MM-ddTHH:mm:ss`. */
-export function formatLocalDateTime(instant: ZonedInstant): string {
-  return new Date(getWallClockMs(instant)).toISOString().slice(0, 19);
-}
+import { getLocalTime, resolveLocalTime } from "../../src/core/time/localTime";
 
 /** Parses `yyyy-MM-ddTHH:mm`, with optional seconds, as a time in `timeZone`. */
 export function parseLocalDateTime(text: string, timeZone: string): number {

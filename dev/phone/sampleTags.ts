@@ -1,4 +1,4 @@
-/** The UIDs of the tags that lie next to the simulated phone. */
+/** The UIDs of the tags that the simulated phone can scan. */
 export const SAMPLE_TAG_UIDS = {
   Hall: "04A224B2C35E80",
   Desk: "04D35C1A9F6B81",

@@ -1,7 +1,5 @@
-import {
-  formatLocalDateTime,
-  parseLocalDateTime,
-} from "../phone/localDateTime";
+import { formatLocalDateTime } from "../../src/core/time/localTime";
+import { parseLocalDateTime } from "../phone/localDateTime";
 import type { SimulatedPhone } from "../phone/SimulatedPhone";
 import { getNextAlarmMs } from "../phone/system/alarmManager";
 import { getNextNotificationMs } from "../phone/system/notificationCenter";

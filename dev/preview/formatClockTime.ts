@@ -1,4 +1,4 @@
-import { formatLocalDateTime } from "../phone/localDateTime";
+import { formatLocalDateTime } from "../../src/core/time/localTime";
 import type { SimulatedPhone } from "../phone/SimulatedPhone";
 
 /** Returns the time as the iOS status bar shows it, without AM or PM. */

@@ -36,7 +36,7 @@ export function startDueInstantTimer(store: AppStore): Unsubscribe {
     );
   }
 
-  function restart() {
+  function restartTimer() {
     const lastRun = store.get(lastRunAtom);
     cancelTimeout?.();
     if (lastRun) {
@@ -45,7 +45,7 @@ export function startDueInstantTimer(store: AppStore): Unsubscribe {
     }
   }
 
-  const unsubscribe = store.sub(completedCommandCountAtom, restart);
+  const unsubscribe = store.sub(completedCommandCountAtom, restartTimer);
   return () => {
     cancelTimeout?.();
     unsubscribe();

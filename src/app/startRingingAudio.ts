@@ -7,7 +7,7 @@ import {
   isLaunchedAtom,
   ringingOccurrencesAtom,
 } from "../atoms/stateAtoms";
-import { selectPrimary } from "../core/alarms/occurrences";
+import { getOccurrenceId, selectPrimary } from "../core/alarms/occurrences";
 import { getRingingVolume, RAMP_STEP_MS } from "../core/alarms/volumeRamp";
 import type { AppDependencies } from "../core/platform/AppDependencies";
 import type { Unsubscribe } from "../core/platform/Clock";
@@ -22,10 +22,10 @@ const audibleOccurrenceAtom = atom((get) =>
   get(isLaunchedAtom) ? selectPrimary(get(ringingOccurrencesAtom)) : undefined,
 );
 
-/** Unlike the occurrence, its key does not change with an interaction. */
-const audibleOccurrenceKeyAtom = atom((get) => {
+/** Unlike the occurrence, its id does not change with an interaction. */
+const audibleOccurrenceIdAtom = atom((get) => {
   const occurrence = get(audibleOccurrenceAtom);
-  return occurrence && `${occurrence.sourceId}@${occurrence.firedAt}`;
+  return occurrence && getOccurrenceId(occurrence);
 });
 
 /** Loops `sound` with the occurrence's ramp. Returns the function that stops it. */
@@ -69,7 +69,7 @@ function playOccurrence(
 export function startRingingAudio(store: AppStore): Unsubscribe {
   let stopPlayback: Unsubscribe | undefined;
 
-  const unsubscribe = store.sub(audibleOccurrenceKeyAtom, () => {
+  const unsubscribe = store.sub(audibleOccurrenceIdAtom, () => {
     const occurrence = store.get(audibleOccurrenceAtom);
     stopPlayback?.();
     stopPlayback =

@@ -16,7 +16,7 @@ import { startDueInstantTimer } from "./startDueInstantTimer";
 import { startHistoryWriter } from "./startHistoryWriter";
 import { startRingingAudio } from "./startRingingAudio";
 
-/** Time for the Screen Time status to settle after a launch. */
+/** How long after a launch the Screen Time status can still read "notDetermined". */
 const SCREEN_TIME_SETTLE_MS = 2_000;
 
 /** Loads the state and keeps it current. Returns the function that stops it. */

@@ -26,7 +26,7 @@ export interface CommandOptions {
 /** Increments when a command has ended, whether it was saved or refused. */
 export const completedCommandCountAtom = atom(0);
 
-/** Saves an edit. On a refusal the state stays, and the next sync undoes its blocks. */
+/** Saves an edit. A refusal keeps the state, and the next sync reverts the shields. */
 const saveEditAtom = atom(
   null,
   async (

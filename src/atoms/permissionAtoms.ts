@@ -55,8 +55,8 @@ export const readPermissionsAtom = atom(null, async (get, set) => {
 });
 
 /**
- * Settles whether an earlier Screen Time grant still holds, because iOS may report
- * no revocation. A new request is silent if it does.
+ * Determines whether an earlier Screen Time grant still holds, because iOS may not
+ * report a revocation. While the grant holds, a new request shows no prompt.
  */
 export const confirmScreenTimeAtom = atom(null, async (get, set) => {
   const { screenTimeGate } = get(dependenciesAtom);

@@ -14,7 +14,7 @@ import {
 
 // The caller of each of these atoms holds `stateMutexAtom`.
 
-/** Shows `nextState` without marking anything as unsaved. */
+/** Publishes `nextState` without marking anything as unsaved. */
 export const publishStateAtom = atom(
   null,
   (get, set, nextState: StoredState) => {
@@ -38,7 +38,7 @@ function listKeysToSave(
   return [...new Set([...unsavedKeys, ...listChangedKeys(state, nextState)])];
 }
 
-/** Shows `nextState` at once, and leaves its changes for the next save. */
+/** Publishes `nextState` at once, and leaves its changes for the next save. */
 export const applyUnsavedStateAtom = atom(
   null,
   (get, set, nextState: StoredState) => {
@@ -54,7 +54,7 @@ export const applyUnsavedStateAtom = atom(
 
 /**
  * Writes the changes of `nextState` and all unsaved ones in one transaction, and
- * shows it only if that succeeds. Resolves to whether it did.
+ * publishes `nextState` only on success. Resolves to whether the write succeeded.
  */
 export const saveStateAtom = atom(
   null,

@@ -10,7 +10,7 @@ import { EMPTY_STATE, type StorageKey } from "../models/StoredState";
 /** Only the atoms in this directory write it. An unchanged key keeps its identity. */
 export const storedStateAtom = atom(EMPTY_STATE);
 
-/** The instant that the state was last advanced to; null until the launch has. */
+/** The instant that the state was last advanced to; null before the first command. */
 export const lastRunAtom = atom<ZonedInstant | null>(null);
 
 export const isLaunchedAtom = atom((get) => get(lastRunAtom) !== null);

@@ -30,7 +30,7 @@ export const loadLaunchStateAtom = atom(null, (get, set) =>
   get(stateMutexAtom).runExclusive(() => set(loadKeysAtom, LAUNCH_KEYS)),
 );
 
-/** Reads without the lock, so that a long history delays no command. */
+/** Reads outside `stateMutexAtom`, so that a long history delays no command. */
 export const loadHistoryAtom = atom(null, async (get, set) => {
   const result = await readValues(get(dependenciesAtom), HISTORY_KEYS);
   await get(stateMutexAtom).runExclusive(() => {

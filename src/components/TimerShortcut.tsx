@@ -7,7 +7,7 @@ import { timerSessionAtom } from "../atoms/stateAtoms";
 import { getInitialTimerOptions } from "../core/timer/timerOptions";
 import { useFormatters } from "../hooks/useFormatters";
 import { useStoredState } from "../hooks/useStoredState";
-import { findById } from "../models/StoredState";
+import { findById } from "../models/recordLists";
 import { ShortcutCard } from "../ui/ShortcutCard";
 
 function useSubtitle(): string {

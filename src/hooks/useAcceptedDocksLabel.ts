@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { docksAtom } from "../atoms/stateAtoms";
-import { findById } from "../models/StoredState";
+import { findById } from "../models/recordLists";
 
 /** Returns "Any dock", the name of the only accepted dock, or "2 docks". */
 export function useAcceptedDocksLabel(acceptedDockIds: string[]): string {

@@ -1,6 +1,6 @@
 /**
- * Parses the JSON text that one of our TurboModules resolves to. The fixtures in
- * test/fixtures/native keep the Swift encoders in step with the record types.
+ * Parses the JSON text that a Daydock TurboModule resolves to. The fixtures in
+ * test/fixtures/native keep the Swift encoders consistent with the record types.
  */
 export async function parseNativeJson<Value>(
   jsonPromise: Promise<string>,

@@ -7,7 +7,7 @@ import { wakeEventSchema } from "./WakeEvent";
 
 /** Everything in progress. Launch reads this record and no history. */
 export const activeStateSchema = z.object({
-  // Two cursors, because each stands still while its records are unreadable.
+  // Two cursors, because each stops advancing while its keys are unreadable.
   alarmsAdvancedTo: instantSchema.nullable(),
   blocksAdvancedTo: instantSchema.nullable(),
 

@@ -12,7 +12,7 @@ export const scheduleSchema = z.object({
   /** The days on which a window starts. */
   days: dayMaskSchema,
   startMin: minuteOfDaySchema,
-  /** Less than `startMin` runs overnight. 0 is the following midnight. */
+  /** A value below `startMin` is on the next day. 0 is the following midnight. */
   endMin: minuteOfDaySchema,
   enabled: z.boolean(),
 });

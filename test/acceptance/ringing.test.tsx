@@ -7,7 +7,7 @@ import {
   SCAN_ERROR,
 } from "../support/ringingScreen";
 
-test("check 4: a dock alarm has no way out in the app", async () => {
+test("check 4: no control in the app ends a dock alarm", async () => {
   await renderRingingApp();
 
   expect(listButtonNames()).toEqual(["Scan dock", "Emergency pass"]);

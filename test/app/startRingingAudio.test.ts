@@ -55,7 +55,7 @@ test("does not restart the sound at an interaction", async () => {
   expect(playSpy).not.toHaveBeenCalled();
 });
 
-test("falls back to the default sound when a file fails", async () => {
+test("an unplayable file is replaced by the default sound", async () => {
   const { phone } = await ringAlarm(
     { soundId: "sound-1" },
     { unplayableFileUris: ["sound-1.mp3"] },

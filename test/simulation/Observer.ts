@@ -74,7 +74,7 @@ export class Observer {
       epochMs >= this.cache.observation.dueMs
     ) {
       const createId = () => `derived-${(this.idCount += 1)}`;
-      // Advancing step by step makes the app's catch-up at its next launch a second opinion.
+      // Advances incrementally, which cross-checks the app's single catch-up at launch.
       const state =
         this.cache?.source === source
           ? advanceState(this.cache.observation.state, now, [], createId)

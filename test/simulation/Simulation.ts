@@ -15,7 +15,7 @@ import type { Statistics } from "./Statistics";
 export type Check = (previous: Observation, current: Observation) => void;
 export type Invariant = (simulation: Simulation) => Check;
 
-/** The device calls of a foreground are done, and the Screen Time status has settled. */
+/** After this long, a foreground has made its device calls and its Screen Time check. */
 const LAUNCH_DURATION_MS = 3_000;
 
 /** A phone, the headless app, and what the invariants need to know about past events. */
@@ -31,7 +31,7 @@ export class Simulation {
   /**
    * Whether a sync has completed since the last crash, lost write, refused device
    * call, or change of the clock, the zone or a permission. Until then iOS holds
-   * the plan of an earlier state, and the app had no chance to replace it.
+   * the plan of an earlier state, and the app could not replace it.
    */
   isSynced = false;
   /** Counts the changes of the clock or the zone. */
@@ -100,7 +100,7 @@ export class Simulation {
   async advanceBy(durationMs: number): Promise<void> {
     const { state } = this.phone;
     const endMs = state.epochMs + durationMs;
-    // A clock set forward and back again uses up a one-time activity, and iOS still lists it.
+    // A clock set forward and back again consumes a one-time activity, and iOS still lists it.
     this.isSynced &&= !state.screenTime.activities.some(
       ({ activity, nextBoundaryMs }) =>
         activity.kind === "once" &&

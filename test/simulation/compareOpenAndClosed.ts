@@ -40,10 +40,9 @@ export async function compareOpenAndClosed(
   { setup, steps }: ValueOf<typeof benignScenario>,
   statistics: Statistics,
 ): Promise<void> {
-  const simulations = [0, 1].map(
+  const [open, closed] = [0, 1].map(
     () => new Simulation(createPhoneOptions(setup), [], statistics),
   );
-  const [open, closed] = simulations;
   const runOnBoth = async <Result>(
     run: (simulation: Simulation) => Promise<Result>,
   ) => [await run(open), await run(closed)];

@@ -10,10 +10,8 @@ import type { Command } from "../../src/core/commands/Command";
 import { pairDock, unpairDock } from "../../src/core/commands/dockCommands";
 import { deleteGroup, saveGroup } from "../../src/core/commands/groupCommands";
 import {
-  cancelTestAlarm,
   dismissEarly,
   skipNextOccurrence,
-  startTestAlarm,
   undoSkip,
 } from "../../src/core/commands/occurrenceCommands";
 import { spendPass } from "../../src/core/commands/passCommands";
@@ -33,8 +31,13 @@ import {
   setEditLock,
   setPassAllowance,
 } from "../../src/core/commands/settingsCommands";
+import {
+  cancelTestAlarm,
+  startTestAlarm,
+} from "../../src/core/commands/testAlarmCommands";
 import { startTimer } from "../../src/core/commands/timerCommands";
-import { findById, type StoredState } from "../../src/models/StoredState";
+import { findById } from "../../src/models/recordLists";
+import type { StoredState } from "../../src/models/StoredState";
 import { buildGroup } from "../support/builders";
 import type { UserAction } from "./arbitraries/actions";
 import { ALARM_IDS, GROUP_IDS } from "./arbitraries/records";

@@ -1,8 +1,8 @@
+import { formatLocalDateTime } from "../../../src/core/time/localTime";
 import type {
   AlarmPlan,
   SystemAlarmContent,
 } from "../../../src/models/AlarmPlan";
-import { formatLocalDateTime } from "../localDateTime";
 import type { PhoneState } from "../PhoneState";
 import { cancelAlarm, registerAlarm } from "./alarmManager";
 import { decideStop } from "./decideStop";

@@ -37,9 +37,9 @@ function getCursor(alarm: Alarm, activeState: ActiveState, nowMs: number) {
 }
 
 /**
- * A zone change while the app was closed cannot be dated, so the current zone can
- * yield an occurrence on a day before the expected one. Unless that one still rings,
- * it is taken not to have fired: a miss would disable a one-time alarm.
+ * The instant of a zone change while the app was closed is unknown, so `epochMs` can
+ * fall on a day before `nextFireAt`. It then counts as a firing only within the missed
+ * timeout, because a false miss would disable a one-time alarm.
  */
 function isPlausibleFiring(
   { nextFireAt }: Alarm,
@@ -130,7 +130,7 @@ function advanceAlarm(
       nextFireAt: enabled ? nextFireAt : null,
       skippedOccurrenceAt: isSkipPending ? nextOccurrenceAt : null,
       earlyDismissal: isSkipPending && alarm.earlyDismissal,
-      // Is later than `now` only after the clock was set back.
+      // `savedAt` is later than `now` only after the clock was set back.
       savedAt: Math.min(alarm.savedAt, nowMs),
     },
   };

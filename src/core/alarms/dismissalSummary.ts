@@ -1,5 +1,6 @@
 import type { Occurrence } from "../../models/Occurrence";
-import { findById, type StoredState } from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
+import type { StoredState } from "../../models/StoredState";
 import { findGroupSession } from "../blocks/sessions";
 import { areKeysReadable, BLOCK_KEYS } from "../storage/storageKeys";
 

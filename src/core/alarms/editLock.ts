@@ -21,9 +21,9 @@ export function isAlarmEditLocked(
 }
 
 /**
- * Returns the docks that every edit-locked one of `alarms` accepts; empty means any
- * dock, and null that none is locked. Where two alarms share no dock, the one saved
- * first decides, so that adding an alarm cannot make another dock valid.
+ * Returns the ids of the docks that all edit-locked `alarms` accept: empty for any
+ * dock, and null if no alarm is locked. If two alarms share no dock, the one saved
+ * first takes precedence, so that adding an alarm cannot make another dock valid.
  */
 export function getEditLockDockIds(
   state: StoredState,

@@ -36,6 +36,11 @@ export function getNextFiring(
     : epochMs;
 }
 
+/** Also the id of its wake event, so the format is stored. */
+export function getOccurrenceId({ sourceId, firedAt }: Occurrence): string {
+  return `${sourceId}@${firedAt}`;
+}
+
 export function getMissedDeadline(occurrence: Occurrence): number {
   return occurrence.lastInteractionAt + MISSED_TIMEOUT_MS;
 }

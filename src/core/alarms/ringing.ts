@@ -1,19 +1,20 @@
 import type { Occurrence } from "../../models/Occurrence";
 import { type StoredState, updateActiveState } from "../../models/StoredState";
 import type { WakeEvent } from "../../models/WakeEvent";
-import { getMissedDeadline } from "./occurrences";
+import { getMissedDeadline, getOccurrenceId } from "./occurrences";
 
 export function isRinging(state: StoredState): boolean {
   return state.activeState.ringingOccurrences.length > 0;
 }
 
 export function createWakeEvent(
-  { sourceId, label, firedAt }: Occurrence,
+  occurrence: Occurrence,
   method: WakeEvent["method"],
   endedAt: number,
 ): WakeEvent {
+  const { sourceId, label, firedAt } = occurrence;
   return {
-    id: `${sourceId}@${firedAt}`,
+    id: getOccurrenceId(occurrence),
     alarmId: sourceId,
     label,
     firedAt,
@@ -62,7 +63,7 @@ export function advanceRinging(state: StoredState, nowMs: number): StoredState {
   // An occurrence fires twice if the clock is set back while it rings.
   const occurrencesById = new Map(
     [...ringingOccurrences, ...(isTestDue ? [testOccurrence] : [])].map(
-      (item) => [`${item.sourceId}@${item.firedAt}`, item],
+      (item) => [getOccurrenceId(item), item],
     ),
   );
   const nextState = updateActiveState(state, {

@@ -1,7 +1,6 @@
 import type { Alarm } from "../../models/Alarm";
 import type { WeeklyRange } from "../../models/BlockPlan";
 import type { StoredState } from "../../models/StoredState";
-import { getMinuteOfDay } from "../time/getNextOccurrence";
 import { mergeIntervals } from "../time/intervals";
 import {
   getDayStartMs,
@@ -9,8 +8,8 @@ import {
   type ZonedInstant,
 } from "../time/localTime";
 import { resolveWeeklyRanges } from "../time/weeklyRanges";
-import { createWeeklyRanges, listScheduleRanges } from "./scheduleRanges";
-import { getSleepMinutes, listSleepAlarms } from "./sleepWindows";
+import { listScheduleRanges } from "./scheduleRanges";
+import { createSleepRanges, listSleepAlarms } from "./sleepWindows";
 
 /** Each bound is a fraction of the local day, from 0 to 1. */
 interface DayRange {
@@ -20,15 +19,7 @@ interface DayRange {
 
 /** Unlike `listSleepRanges`, assumes that the alarm is dismissed on time. */
 function listExpectedSleepRanges(alarm: Alarm): WeeklyRange[] {
-  if (!alarm.enabled || alarm.sleepBlock === null) {
-    return [];
-  }
-  const sleepMinutes = getSleepMinutes(alarm, alarm.sleepBlock);
-  return createWeeklyRanges(
-    alarm.repeatDays,
-    getMinuteOfDay(alarm) - sleepMinutes,
-    sleepMinutes + alarm.sleepBlock.extraMin,
-  );
+  return createSleepRanges(alarm, alarm.sleepBlock?.extraMin ?? 0);
 }
 
 /** Lists the parts of today that the group's schedules and sleep blocks cover. */

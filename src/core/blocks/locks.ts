@@ -1,5 +1,6 @@
+import { findById } from "../../models/recordLists";
 import type { ActiveSession } from "../../models/Session";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import type { ZonedInstant } from "../time/localTime";
 import { findGroupSession } from "./sessions";
 import { findActiveSleepAlarm, findOpenWindow } from "./windows";

@@ -1,13 +1,10 @@
 import { minutesInHour } from "date-fns/constants";
 
 import { type AlarmInput, MAX_SLEEP_BLOCK_COUNT } from "../../models/Alarm";
+import { findById, removeById } from "../../models/recordLists";
 import type { Refusal } from "../../models/Refusal";
 import { MAX_SCHEDULE_COUNT, MIN_WINDOW_MINUTES } from "../../models/Schedule";
-import {
-  findById,
-  removeById,
-  type StoredState,
-} from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { getSleepMinutes, MAX_SLEEP_HOURS } from "./sleepWindows";
 
 function countSleepBlocks(alarms: readonly AlarmInput[]): number {

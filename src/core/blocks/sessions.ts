@@ -1,11 +1,7 @@
 import type { Interval } from "../../models/BlockPlan";
+import { removeById, upsertById } from "../../models/recordLists";
 import type { ActiveSession, EndedSession } from "../../models/Session";
-import {
-  removeById,
-  type StoredState,
-  updateActiveState,
-  upsertById,
-} from "../../models/StoredState";
+import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { containsInstant } from "../time/intervals";
 import type { ZonedInstant } from "../time/localTime";
 import { releaseOpenWindow } from "./windows";
@@ -113,4 +109,16 @@ export function endSessionAndRelease(
   return session.groupId === null
     ? nextState
     : releaseOpenWindow(nextState, session.groupId, now, endedBy !== "cancel");
+}
+
+/** The effect of a scan on Home: ends every block and blocking timer. */
+export function endBlockingSessionsWithDock(
+  state: StoredState,
+  now: ZonedInstant,
+): StoredState {
+  return listBlockingSessions(state).reduce(
+    (currentState, session) =>
+      endSessionAndRelease(currentState, session, "dock", now),
+    state,
+  );
 }

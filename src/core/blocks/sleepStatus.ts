@@ -1,7 +1,8 @@
 import type { Alarm } from "../../models/Alarm";
 import type { Interval } from "../../models/BlockPlan";
+import { findById } from "../../models/recordLists";
 import type { ActiveSession } from "../../models/Session";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import type { ScheduledAlarm } from "../alarms/occurrences";
 import { containsInstant } from "../time/intervals";
 import type { ZonedInstant } from "../time/localTime";

@@ -6,11 +6,8 @@ import {
 
 import type { Alarm, SleepBlock } from "../../models/Alarm";
 import type { Interval, WeeklyRange } from "../../models/BlockPlan";
-import {
-  findById,
-  type StoredState,
-  updateActiveState,
-} from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
+import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { isOccurrenceSkipped, isSameOccurrence } from "../alarms/occurrences";
 import { getMinuteOfDay } from "../time/getNextOccurrence";
 import { resolveWeeklyRanges } from "../time/weeklyRanges";
@@ -34,8 +31,11 @@ export function listSleepAlarms(state: StoredState, groupId: string): Alarm[] {
   return state.alarms.filter((alarm) => alarm.sleepBlock?.groupId === groupId);
 }
 
-/** Expresses the sleep block as a schedule that ends at its latest possible end. */
-export function listSleepRanges(alarm: Alarm): WeeklyRange[] {
+/** Expresses the sleep block as a schedule from bedtime to after the alarm time. */
+export function createSleepRanges(
+  alarm: Alarm,
+  minutesAfterAlarm: number,
+): WeeklyRange[] {
   if (!alarm.enabled || alarm.sleepBlock === null) {
     return [];
   }
@@ -43,8 +43,13 @@ export function listSleepRanges(alarm: Alarm): WeeklyRange[] {
   return createWeeklyRanges(
     alarm.repeatDays,
     getMinuteOfDay(alarm) - sleepMinutes,
-    sleepMinutes + MAX_OVERSLEEP_MINUTES,
+    sleepMinutes + minutesAfterAlarm,
   );
+}
+
+/** Lists the ranges up to the latest possible end of the sleep block. */
+export function listSleepRanges(alarm: Alarm): WeeklyRange[] {
+  return createSleepRanges(alarm, MAX_OVERSLEEP_MINUTES);
 }
 
 /** Resolves the sleep ranges around `period`, with dismissals and skips applied. */
@@ -73,8 +78,8 @@ export function listSleepWindows(
 }
 
 /**
- * An override lasts until a day after its occurrence. Only a skip has one far ahead;
- * any other was left by a clock set back, and its occurrence will ring again.
+ * An override expires one day after `occurrenceAt`. One that is 12 hours or more ahead
+ * is current only for a skip; otherwise the clock was set back and the alarm rings again.
  */
 export function isOverrideCurrent(
   state: StoredState,

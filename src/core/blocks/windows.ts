@@ -2,11 +2,8 @@ import { millisecondsInDay, millisecondsInWeek } from "date-fns/constants";
 
 import type { Alarm } from "../../models/Alarm";
 import type { Interval } from "../../models/BlockPlan";
-import {
-  findById,
-  type StoredState,
-  updateActiveState,
-} from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
+import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { containsInstant, subtractIntervals } from "../time/intervals";
 import type { ZonedInstant } from "../time/localTime";
 import { resolveWeeklyRanges } from "../time/weeklyRanges";

@@ -42,8 +42,8 @@ function applySystemStop(
 }
 
 /**
- * Derives what fired, started, expired or was missed since the last run. Records
- * get the instants at which they were due.
+ * Applies the firings, session boundaries, missed deadlines and `stopLog` entries up
+ * to `now`. A record carries the instant of its event, not `now`.
  */
 export function advanceState(
   state: StoredState,
@@ -52,7 +52,7 @@ export function advanceState(
   createId: () => string,
 ): StoredState {
   let nextState = state;
-  // After the clock was set back, an untrimmed entry would pass for a new one.
+  // Searches by equality: after the clock was set back, an applied entry can look new.
   const lastAppliedIndex = stopLog.findIndex(
     ({ stoppedAtMs }) => stoppedAtMs === state.activeState.lastAppliedStopAt,
   );

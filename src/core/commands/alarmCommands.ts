@@ -6,14 +6,12 @@ import {
   MAX_ALARM_COUNT,
 } from "../../models/Alarm";
 import { labelInputSchema } from "../../models/fields";
+import { findById, removeById, upsertById } from "../../models/recordLists";
 import { isRefusal, parseTextInput, type Refusal } from "../../models/Refusal";
 import {
-  findById,
-  removeById,
   type StorageKey,
   type StoredState,
   updateActiveState,
-  upsertById,
 } from "../../models/StoredState";
 import { validateSleepBlock } from "../blocks/scheduleLimits";
 import { clearReleases, isSleepBlockActive } from "../blocks/windows";
@@ -48,8 +46,8 @@ function getTiming({ hour, minute, repeatDays, enabled, sleepBlock }: Alarm) {
   return { hour, minute, repeatDays, enabled, sleepBlock };
 }
 
-/** A change of timing drops the skip, and lets the new sleep block start afresh. */
-function putAlarm(
+/** A change of timing clears the skip, and the sleep block's overrides and releases. */
+function upsertAlarm(
   state: StoredState,
   alarm: Alarm,
   nowMs: number,
@@ -133,7 +131,7 @@ export function saveAlarm(input: AlarmInput): Command {
       };
       return (
         validateAlarmInput(state, input, context) ??
-        putAlarm(state, alarm, context.now.epochMs)
+        upsertAlarm(state, alarm, context.now.epochMs)
       );
     },
   };
@@ -170,7 +168,7 @@ export function setAlarmEnabled(alarmId: string, enabled: boolean): Command {
     }
     return (
       validateAlarmUnlocked(state, alarm, context) ??
-      putAlarm(state, { ...alarm, enabled }, context.now.epochMs)
+      upsertAlarm(state, { ...alarm, enabled }, context.now.epochMs)
     );
   });
 }

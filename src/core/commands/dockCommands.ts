@@ -1,12 +1,8 @@
 import type { Dock } from "../../models/Dock";
 import { nameInputSchema } from "../../models/fields";
+import { findById, removeById, upsertById } from "../../models/recordLists";
 import { isRefusal, parseTextInput, type Refusal } from "../../models/Refusal";
-import {
-  findById,
-  removeById,
-  type StoredState,
-  upsertById,
-} from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { isBlockLockActive } from "../blocks/locks";
 import {
   listDockDependents,
@@ -17,7 +13,7 @@ import { LOCK_KEYS } from "../storage/storageKeys";
 import type { Command, CommandContext } from "./Command";
 import { validateEditLock, validateScan } from "./requireScan";
 
-/** A new tag within reach must not end what a paired dock is meant to end. */
+/** During a lock, pairing needs a paired dock; otherwise any new tag would bypass the lock. */
 function validatePairing(
   state: StoredState,
   context: CommandContext,

@@ -1,6 +1,7 @@
 import type { BlockGroup } from "../../models/BlockGroup";
+import { findById } from "../../models/recordLists";
 import { isRefusal } from "../../models/Refusal";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { isSleepBlockActive } from "../blocks/windows";
 import type { Command, CommandContext } from "./Command";
 

@@ -2,14 +2,10 @@ import isEqual from "fast-deep-equal";
 
 import { type BlockGroup, MAX_GROUP_COUNT } from "../../models/BlockGroup";
 import { nameInputSchema } from "../../models/fields";
+import { findById, removeById, upsertById } from "../../models/recordLists";
 import { isRefusal, parseTextInput, type Refusal } from "../../models/Refusal";
 import { MAX_SCHEDULE_COUNT, type Schedule } from "../../models/Schedule";
-import {
-  findById,
-  removeById,
-  type StoredState,
-  upsertById,
-} from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { isGroupLocked } from "../blocks/locks";
 import { countSchedules } from "../blocks/scheduleLimits";
 import { validateSchedule } from "../blocks/scheduleRanges";
@@ -29,7 +25,7 @@ function validateLimits(state: StoredState): Refusal | null {
     : null;
 }
 
-function putGroup(
+function upsertGroup(
   state: StoredState,
   group: BlockGroup,
   schedules: Schedule[],
@@ -64,7 +60,7 @@ export function saveGroup(group: BlockGroup, schedules: Schedule[]): Command {
       if (isRefusal(name)) {
         return name;
       }
-      const nextState = putGroup(state, { ...group, name }, schedules);
+      const nextState = upsertGroup(state, { ...group, name }, schedules);
       return (
         validateSelection(group.selection) ??
         schedules.map(validateSchedule).find(isRefusal) ??

@@ -1,17 +1,9 @@
-import { millisecondsInMinute } from "date-fns/constants";
-
 import type { Alarm } from "../../models/Alarm";
-import {
-  type StoredState,
-  updateActiveState,
-  upsertById,
-} from "../../models/StoredState";
+import { upsertById } from "../../models/recordLists";
+import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { canDismissEarly } from "../alarms/earlyDismissal";
 import {
   createAlarmOccurrence,
-  createOccurrence,
-  listFixedOccurrences,
-  listScheduledAlarms,
   type ScheduledAlarm,
 } from "../alarms/occurrences";
 import { createWakeEvent } from "../alarms/ringing";
@@ -19,17 +11,11 @@ import {
   overrideSleepWindow,
   removeSleepWindowOverride,
 } from "../blocks/sleepWindows";
-import { ALARM_KEYS } from "../storage/storageKeys";
 import type { ZonedInstant } from "../time/localTime";
 import { createAlarmCommand, validateAlarmUnlocked } from "./alarmCommands";
 import type { Command } from "./Command";
 import { liftSleepBlock } from "./liftSleepBlock";
 import { validateScan } from "./requireScan";
-
-const TEST_ALARM_DELAY_MS = millisecondsInMinute;
-
-/** A test must not overlap a real alarm: system alarms can silence each other. */
-const TEST_ALARM_CLEARANCE_MS = 5 * millisecondsInMinute;
 
 function updateAlarm(
   state: StoredState,
@@ -112,41 +98,4 @@ export function dismissEarly(alarmId: string): Command {
     );
   });
   return { ...command, mode: "immediate", isInteraction: true };
-}
-
-/** Rings in one minute with the next alarm's sound, and needs no dock. */
-export function startTestAlarm(): Command {
-  return {
-    mode: "edit",
-    requiredKeys: ALARM_KEYS,
-    applyRule(state, { now, permissions, createId }) {
-      if (permissions.notifications !== "granted") {
-        return { code: "notificationsRequired" };
-      }
-      const [nextAlarm] = listScheduledAlarms(state.alarms);
-      const nextFiringAt = Math.min(
-        nextAlarm?.nextFireAt ?? Infinity,
-        ...listFixedOccurrences(state)
-          .filter(({ source }) => source === "timer")
-          .map(({ firedAt }) => firedAt),
-      );
-      if (nextFiringAt - now.epochMs < TEST_ALARM_CLEARANCE_MS) {
-        return { code: "alarmImminent" };
-      }
-      const firedAt = now.epochMs + TEST_ALARM_DELAY_MS;
-      const occurrence = createOccurrence("test", createId(), firedAt);
-      const { soundId, rampVolume } = nextAlarm ?? occurrence;
-      return updateActiveState(state, {
-        testOccurrence: { ...occurrence, soundId, rampVolume },
-      });
-    },
-  };
-}
-
-export function cancelTestAlarm(): Command {
-  return {
-    mode: "edit",
-    requiredKeys: ALARM_KEYS,
-    applyRule: (state) => updateActiveState(state, { testOccurrence: null }),
-  };
 }

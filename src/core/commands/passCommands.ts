@@ -3,8 +3,9 @@ import {
   type PassUse,
   reasonInputSchema,
 } from "../../models/PassUse";
+import { findById } from "../../models/recordLists";
 import { isRefusal, parseTextInput, type Refusal } from "../../models/Refusal";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { selectPrimary } from "../alarms/occurrences";
 import { endSessionAndRelease } from "../blocks/sessions";
 import {

@@ -1,13 +1,10 @@
-import {
-  findById,
-  type StoredState,
-  updateActiveState,
-} from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
+import { type StoredState, updateActiveState } from "../../models/StoredState";
 import { endSession, listBlockingSessions } from "../blocks/sessions";
 import { resolveSound } from "../sounds/builtInSounds";
 import { areKeysReadable } from "../storage/storageKeys";
 
-/** With no dock paired, every dock requirement is off. */
+/** Also clears each dock requirement if `state.docks` is empty. */
 function removeDockReferences(state: StoredState): StoredState {
   const hasDock = state.docks.length > 0;
   const updateRequirement = <

@@ -1,6 +1,7 @@
 import type { Occurrence } from "../../models/Occurrence";
+import { findById } from "../../models/recordLists";
 import { isRefusal } from "../../models/Refusal";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { endOccurrences, isRinging } from "../alarms/ringing";
 import { isDockAccepted } from "../docks/docks";
 import type { ZonedInstant } from "../time/localTime";

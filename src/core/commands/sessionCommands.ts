@@ -1,24 +1,23 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
+import { findById } from "../../models/recordLists";
 import { isRefusal, type Refusal } from "../../models/Refusal";
 import type { ActiveSession, PAUSE_MINUTES } from "../../models/Session";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { isDockRequiredToEnd } from "../blocks/locks";
 import {
   clipPauses,
   createSession,
+  endBlockingSessionsWithDock,
   endSession,
   endSessionAndRelease,
   findGroupSession,
   findRunningPause,
-  listBlockingSessions,
   upsertSession,
 } from "../blocks/sessions";
-import { BLOCK_KEYS, LOCK_KEYS } from "../storage/storageKeys";
+import { LOCK_KEYS, SESSION_KEYS } from "../storage/storageKeys";
 import type { Command, CommandContext } from "./Command";
 import { requireScannedDock, validateScan } from "./requireScan";
-
-const SESSION_KEYS = [...BLOCK_KEYS, "docks"] as const;
 
 export function validateGroupCanStart(
   state: StoredState,
@@ -90,11 +89,7 @@ export function unblockAllWithDock(): Command {
     isInteraction: true,
     applyRule: (state, context) =>
       validateScan(state, context) ??
-      listBlockingSessions(state).reduce(
-        (currentState, session) =>
-          endSessionAndRelease(currentState, session, "dock", context.now),
-        state,
-      ),
+      endBlockingSessionsWithDock(state, context.now),
   };
 }
 
@@ -133,7 +128,7 @@ export function stopSession(sessionId: string): Command {
           endSessionAndRelease(state, session, "dock", now)
         );
       }
-      // Otherwise a short timer would be a way out of a window that needs the dock.
+      // A timer releases no window, or a short one could end a block that needs the dock.
       return session.kind === "timer"
         ? endSession(state, session, "cancel", now.epochMs)
         : endSessionAndRelease(state, session, "cancel", now);

@@ -1,7 +1,7 @@
 import { nameInputSchema } from "../../models/fields";
+import { removeById, upsertById } from "../../models/recordLists";
 import { isRefusal, parseTextInput } from "../../models/Refusal";
 import { MAX_IMPORTED_SOUND_COUNT, type Sound } from "../../models/Sound";
-import { removeById, upsertById } from "../../models/StoredState";
 import type { Command } from "./Command";
 
 /** Adds or renames an imported sound. The caller manages its files. */

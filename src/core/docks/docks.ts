@@ -1,6 +1,7 @@
 import { type Dock, MAX_DOCK_COUNT } from "../../models/Dock";
+import { removeById } from "../../models/recordLists";
 import type { DockDependent, Refusal } from "../../models/Refusal";
-import { removeById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 
 /** A 4-byte UID that starts with 08 is generated anew for each read. */
 const RANDOM_UID_PATTERN = /^08[0-9A-F]{6}$/i;

@@ -2,12 +2,16 @@ import type { BlockGroup } from "../../models/BlockGroup";
 import type { Permissions } from "../../models/Permissions";
 import type { StoredState } from "../../models/StoredState";
 import {
-  endSessionAndRelease,
+  endBlockingSessionsWithDock,
   findGroupSession,
   listBlockingSessions,
 } from "../blocks/sessions";
 import { findCurrentOrNextWindow } from "../blocks/windows";
-import { areKeysReadable, BLOCK_KEYS, LOCK_KEYS } from "../storage/storageKeys";
+import {
+  areKeysReadable,
+  LOCK_KEYS,
+  SESSION_KEYS,
+} from "../storage/storageKeys";
 import type { ZonedInstant } from "../time/localTime";
 
 export interface DockTarget {
@@ -39,11 +43,7 @@ function createUnblockAction(
   const groups = state.blockGroups.filter(({ id }) =>
     findGroupSession(state, id),
   );
-  const stateAfterScan = sessions.reduce(
-    (currentState, session) =>
-      endSessionAndRelease(currentState, session, "dock", now),
-    state,
-  );
+  const stateAfterScan = endBlockingSessionsWithDock(state, now);
   const [nextBlock] = groups
     .flatMap(({ id, name }) => {
       const window = findCurrentOrNextWindow(stateAfterScan, id, now);
@@ -82,9 +82,7 @@ export function getDockAction(
 ): DockAction {
   const isBlocking = listBlockingSessions(state).length > 0;
   // Unblocking does not depend on the settings.
-  if (
-    !areKeysReadable(state, isBlocking ? [...BLOCK_KEYS, "docks"] : LOCK_KEYS)
-  ) {
+  if (!areKeysReadable(state, isBlocking ? SESSION_KEYS : LOCK_KEYS)) {
     return { kind: "unreadable" };
   }
   if (state.docks.length === 0) {

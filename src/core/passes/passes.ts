@@ -7,7 +7,7 @@ import type { ZonedInstant } from "../time/localTime";
 
 export const PASS_HOLD_MS = 10_000;
 
-/** Determine how many passes remain. */
+/** The keys that determine how many passes remain. */
 export const PASS_KEYS: readonly StorageKey[] = ["passUses", "settings"];
 
 export function countRemainingPasses(

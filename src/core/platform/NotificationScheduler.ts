@@ -7,7 +7,7 @@ export const MAX_PENDING_NOTIFICATION_COUNT = 64;
 export interface ScheduledNotification {
   /** Derived from the other fields: equal ids are equal notifications. */
   id: string;
-  /** After a time zone change, delivery follows the wall clock. */
+  /** After a time zone change, iOS delivers at the same local time, not at this instant. */
   fireAtMs: number;
   title: string;
   body: string;

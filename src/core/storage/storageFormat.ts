@@ -15,7 +15,7 @@ import type { Clock } from "../platform/Clock";
 
 const FORMAT_VERSION = 1;
 
-/** An interpreter validates this many records well within one frame. */
+/** Small enough that one slice validates within a frame without a JIT. */
 const SLICE_RECORD_COUNT = 250;
 
 const envelopeSchema = z.object({

@@ -14,25 +14,24 @@ export const LAUNCH_KEYS: readonly StorageKey[] = [
   "activeState",
 ];
 
-/** Read after the first render, because they grow without limit. */
+/** Read after the first device sync, because they grow without limit. */
 export const HISTORY_KEYS: readonly StorageKey[] = ["wakeEvents", "sessions"];
 
-/** Determine which alarms ring. */
+/** The keys that determine which alarms ring. */
 export const ALARM_KEYS: readonly StorageKey[] = ["alarms", "activeState"];
 
-/** Determine which groups are blocked. Alarms hold the sleep blocks. */
+/** The keys that determine which groups are blocked. Alarms hold the sleep blocks. */
 export const BLOCK_KEYS: readonly StorageKey[] = [
   ...ALARM_KEYS,
   "blockGroups",
   "schedules",
 ];
 
-/** Determine whether a change needs a scan, and which scan is valid. */
-export const LOCK_KEYS: readonly StorageKey[] = [
-  ...BLOCK_KEYS,
-  "docks",
-  "settings",
-];
+/** The keys that a rule reads to start, pause or end a session. */
+export const SESSION_KEYS: readonly StorageKey[] = [...BLOCK_KEYS, "docks"];
+
+/** The keys that determine whether a change needs a scan, and which scan is valid. */
+export const LOCK_KEYS: readonly StorageKey[] = [...SESSION_KEYS, "settings"];
 
 export function areKeysReadable(
   state: StoredState,

@@ -4,8 +4,8 @@ import {
   type ScheduledAlarm,
 } from "../alarms/occurrences";
 import type { ZonedInstant } from "../time/localTime";
+import { getNextScheduleInstant } from "./getNextScheduleInstant";
 import { getOccurrenceIdPrefix } from "./notificationIds";
-import { getNextScheduleInstant } from "./planAlarmSchedules";
 import type { ScheduledDelivery } from "./syncDevice";
 
 export type AlarmReadiness =

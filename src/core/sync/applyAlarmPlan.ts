@@ -1,17 +1,17 @@
 import isEqual from "fast-deep-equal";
 
 import type { AlarmPlan, SystemAlarm } from "../../models/AlarmPlan";
-import { findById } from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
 import type {
   ScheduledSystemAlarm,
   SystemAlarmScheduler,
 } from "../platform/SystemAlarmScheduler";
-import { getNextScheduleInstant } from "./planAlarmSchedules";
+import { getNextScheduleInstant } from "./getNextScheduleInstant";
 import { settleAll } from "./settleAll";
 
 /**
- * `endedThroughMs` advances on every run. That is a reason to write only if it has
- * passed an occurrence, which the stop intent would otherwise take to be ringing.
+ * Writes `plan` if it differs from `storedPlan`. A later `endedThroughMs` alone counts
+ * only if it has passed an occurrence, which the stop intent would treat as ringing.
  */
 export async function storeAlarmPlan(
   scheduler: SystemAlarmScheduler,
@@ -70,7 +70,7 @@ export async function applyAlarmPlan(
       }
     }),
   );
-  // iOS has an undocumented maximum count, so the cancellations may have made room.
+  // iOS has an undocumented maximum count, so a retry can succeed after the cancellations.
   await settleAll(
     failedAlarms
       .filter((alarm) => alarm !== followUp)

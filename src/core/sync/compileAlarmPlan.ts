@@ -8,7 +8,8 @@ import type {
   SystemAlarmSchedule,
 } from "../../models/AlarmPlan";
 import type { Occurrence } from "../../models/Occurrence";
-import { findById, type StoredState } from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
+import type { StoredState } from "../../models/StoredState";
 import {
   createAlarmOccurrence,
   getMissedDeadline,
@@ -25,12 +26,10 @@ import {
 } from "../time/localTime";
 import { getWeekday } from "../time/weekdays";
 import { createContentId } from "./createContentId";
+import { getNextScheduleInstant } from "./getNextScheduleInstant";
 import { PLAIN_ID_PREFIX } from "./notificationIds";
 import { getSystemAlarmContent } from "./occurrenceText";
-import {
-  getNextScheduleInstant,
-  planAlarmSchedules,
-} from "./planAlarmSchedules";
+import { planAlarmSchedules } from "./planAlarmSchedules";
 
 const FOLLOW_UP_AFTER_STOP_MS = 15_000;
 const FOLLOW_UP_AFTER_INTERACTION_MS = 75_000;
@@ -66,7 +65,7 @@ function planOccurrences(state: StoredState, now: ZonedInstant): SystemAlarm[] {
   ];
 }
 
-/** Tests whether the wall time of `backup` stays behind `alarm`, across DST changes too. */
+/** Tests whether `backup` stays `BACKUP_DELAY_MS` after `alarm`, across DST changes too. */
 function followsAlarmTime(alarm: Alarm, backup: ZonedInstant): boolean {
   const { dayNumber, minuteOfDay } = getLocalTime(backup);
   const alarmMinute = minuteOfDay - BACKUP_DELAY_MINUTES;

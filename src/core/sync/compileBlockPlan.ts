@@ -23,7 +23,7 @@ function compileGroup(
     ...listScheduleRanges(state.schedules, group.id),
     ...sleepRanges,
   ];
-  // Releases, skips and dismissals are what the actual windows differ by.
+  // `actualWindows` differ from `weeklyWindows` by releases, skips and dismissals.
   const period = getPlanningPeriod(nowMs, nowMs);
   const weeklyWindows = resolveWeeklyRanges(weeklyRanges, period, timeZone);
   const actualWindows = listWindows(state, group.id, period, timeZone);

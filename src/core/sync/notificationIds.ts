@@ -1,20 +1,15 @@
 import type { Occurrence } from "../../models/Occurrence";
-import { getWallClockMs, type ZonedInstant } from "../time/localTime";
+import { formatLocalDateTime, type ZonedInstant } from "../time/localTime";
 
 export const PLAIN_ID_PREFIX = "plain.";
 const DOCK_ID_PREFIX = "dock.";
-
-/** Formats the local time as `yyyy-MM-ddTHH:mm:ss`, which sorts chronologically. */
-function formatLocalTimestamp(instant: ZonedInstant): string {
-  return new Date(getWallClockMs(instant)).toISOString().slice(0, 19);
-}
 
 /** The stop intent finds the notifications of an occurrence by this prefix. */
 export function getOccurrenceIdPrefix(
   { requireDock, firedAt }: Occurrence,
   timeZone: string,
 ): string {
-  const timestamp = formatLocalTimestamp({ epochMs: firedAt, timeZone });
+  const timestamp = formatLocalDateTime({ epochMs: firedAt, timeZone });
   return `${requireDock ? DOCK_ID_PREFIX : PLAIN_ID_PREFIX}${timestamp}`;
 }
 
@@ -23,7 +18,7 @@ export function hasOccurrenceFired(
   notificationId: string,
   now: ZonedInstant,
 ): boolean {
-  const timestamp = formatLocalTimestamp(now);
+  const timestamp = formatLocalDateTime(now);
   return [PLAIN_ID_PREFIX, DOCK_ID_PREFIX].some(
     (prefix) =>
       notificationId.startsWith(prefix) &&

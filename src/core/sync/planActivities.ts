@@ -20,9 +20,9 @@ function createDailyActivity(range: WeeklyRange): MonitoredActivity {
 }
 
 /**
- * Plans the extension callbacks within the limit of iOS. The schedule limit leaves
- * room for a timer, a pause and both sleep blocks. What does not fit is the latest
- * return of a shield, which then happens at the next callback or foreground.
+ * Plans at most `MAX_ACTIVITY_COUNT` activities. The schedule limit reserves one each
+ * for a timer, a pause and both sleep blocks. On overflow the latest `shieldInstants`
+ * are dropped first; the next callback or foreground then applies those shields.
  */
 export function planActivities(
   weeklyRanges: readonly WeeklyRange[],

@@ -14,8 +14,8 @@ import {
   listWeekdays,
 } from "../time/weekdays";
 
-/** Fixed alarms that stand in for a weekday while its next date is an exception. */
-const SUBSTITUTE_COUNT = 4;
+/** How many fixed alarms replace a weekly one whose next date is an exception. */
+const REPLACEMENT_ALARM_COUNT = 4;
 
 export interface AlarmSchedule {
   alarm: Alarm;
@@ -59,7 +59,11 @@ function planMinute(
       exceptions.push({ alarm: nextAlarm, schedule });
     }
     // A weekly system alarm cannot omit one date.
-    for (let index = 0; weeklyAlarm && index < SUBSTITUTE_COUNT; index += 1) {
+    for (
+      let index = 0;
+      weeklyAlarm && index < REPLACEMENT_ALARM_COUNT;
+      index += 1
+    ) {
       atMs = getNextOccurrence(weeklyTime, atMs, now.timeZone);
       exceptions.push({
         alarm: weeklyAlarm,
@@ -94,20 +98,4 @@ export function planAlarmSchedules(
         now,
       ),
   );
-}
-
-/** Returns when `schedule` first fires if it is scheduled at `now`. */
-export function getNextScheduleInstant(
-  schedule: SystemAlarmSchedule,
-  { epochMs, timeZone }: ZonedInstant,
-): number {
-  if (schedule.kind === "fixed") {
-    return schedule.atMs;
-  }
-  const weekdays = schedule.kind === "weekly" ? schedule.weekdays : [];
-  const repeatDays = weekdays.reduce(
-    (dayMask, weekday) => dayMask + createDayMask(weekday),
-    0,
-  );
-  return getNextOccurrence({ ...schedule, repeatDays }, epochMs, timeZone);
 }

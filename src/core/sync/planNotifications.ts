@@ -4,7 +4,8 @@ import {
   minutesInHour,
 } from "date-fns/constants";
 
-import { findById, type StoredState } from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
+import type { StoredState } from "../../models/StoredState";
 import { listScheduledAlarms, selectPrimary } from "../alarms/occurrences";
 import { findTimerSession } from "../blocks/sessions";
 import { i18n } from "../i18n/i18n";

@@ -51,7 +51,7 @@ export async function syncBlocks(
   const plan = compileBlockPlan(state, now);
   const [planResult] = await Promise.allSettled([storeBlockPlan(gate, plan)]);
 
-  // Uses the extension's tolerance, or this would undo an early callback for good.
+  // Uses the extension's tolerance, or this would revert a callback that came early.
   const instant = { ...now, epochMs: now.epochMs + plan.boundaryToleranceMs };
   const groupResults = await Promise.allSettled(
     plan.groups.map((group) => applyGroupStatus(gate, group, instant)),

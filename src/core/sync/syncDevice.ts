@@ -1,5 +1,5 @@
 import type { SystemAlarm } from "../../models/AlarmPlan";
-import { findById } from "../../models/StoredState";
+import { findById } from "../../models/recordLists";
 import { isRinging } from "../alarms/ringing";
 import type { AppDependencies } from "../platform/AppDependencies";
 import {

@@ -1,7 +1,8 @@
 import isEqual from "fast-deep-equal";
 
+import { findById } from "../../models/recordLists";
 import type { ActiveSession } from "../../models/Session";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 import { findRunningPause } from "../blocks/sessions";
 import { i18n } from "../i18n/i18n";
 import type { AppDependencies } from "../platform/AppDependencies";

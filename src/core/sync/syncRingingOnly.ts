@@ -8,7 +8,7 @@ import { createAlarmPlan } from "./compileAlarmPlan";
 import { hasOccurrenceFired } from "./notificationIds";
 import type { SyncInput } from "./SyncInput";
 
-/** An unreadable `activeState` knows only what has fired since the launch. */
+/** While `activeState` is unreadable, `lastFirings` has only the firings since the launch. */
 function hasRingingEnded(state: StoredState, { ringing }: AlarmPlan): boolean {
   return (
     ringing !== null &&
@@ -22,7 +22,7 @@ function hasRingingEnded(state: StoredState, { ringing }: AlarmPlan): boolean {
 
 /**
  * Replaces the alarm sync while the alarms are unreadable. It keeps every pending
- * alarm, and only follows up on or silences the occurrences that the app knows.
+ * alarm, and only follows up on or silences the occurrences in memory.
  */
 export async function syncRingingOnly(
   { systemAlarmScheduler, notificationScheduler }: AppDependencies,

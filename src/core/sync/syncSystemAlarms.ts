@@ -30,7 +30,7 @@ export async function syncSystemAlarms(
     scheduler.getAlarmPlan(),
     scheduler.getScheduledAlarms(),
   ]);
-  // An occurrence has become due since `now`: what iOS is alerting must go on.
+  // An occurrence became due after `now`, and this outdated plan would silence it.
   if (clock.getEpochMs() >= getNextFiringInstant(state)) {
     return;
   }

@@ -83,6 +83,11 @@ export function getWallClockMs({ epochMs, timeZone }: ZonedInstant): number {
   return epochMs + getOffsetMs(epochMs, timeZone);
 }
 
+/** Formats the local time as `yyyy-MM-ddTHH:mm:ss`, which sorts chronologically. */
+export function formatLocalDateTime(instant: ZonedInstant): string {
+  return new Date(getWallClockMs(instant)).toISOString().slice(0, 19);
+}
+
 export function getLocalTime(instant: ZonedInstant): LocalTime {
   const wallClockMs = getWallClockMs(instant);
   const dayNumber = Math.floor(wallClockMs / millisecondsInDay);
@@ -94,9 +99,9 @@ export function getLocalTime(instant: ZonedInstant): LocalTime {
 }
 
 /**
- * Returns the instant of a local time. A time inside a DST gap moves forward by
- * the gap, and a repeated time resolves to its first instant. `minuteOfDay` may
- * be negative or exceed one day.
+ * Returns the instant of a local time. A skipped or repeated local time uses the
+ * UTC offset before the transition, so a skipped 02:30 becomes 03:30. `minuteOfDay`
+ * may be negative or exceed one day.
  */
 export function resolveLocalTime(
   { dayNumber, minuteOfDay }: LocalTime,
@@ -106,9 +111,6 @@ export function resolveLocalTime(
     dayNumber * millisecondsInDay + minuteOfDay * millisecondsInMinute;
   const offsetBeforeMs = getOffsetMs(wallClockMs - millisecondsInDay, timeZone);
   const offsetAfterMs = getOffsetMs(wallClockMs + millisecondsInDay, timeZone);
-  if (offsetBeforeMs === offsetAfterMs) {
-    return wallClockMs - offsetBeforeMs;
-  }
   if (offsetBeforeMs === offsetAfterMs) {
     return wallClockMs - offsetBeforeMs;
   }

@@ -1,6 +1,7 @@
 import type { BlockGroup } from "../../models/BlockGroup";
+import { findById } from "../../models/recordLists";
 import type { ActiveSession, TimerOptions } from "../../models/Session";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 
 const DEFAULT_TIMER_OPTIONS: TimerOptions = {
   durationMin: 25,

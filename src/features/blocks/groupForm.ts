@@ -6,8 +6,9 @@ import { validateSelection } from "../../core/blocks/selection";
 import { WEEKDAYS_MASK } from "../../core/time/weekdays";
 import { blockGroupSchema } from "../../models/BlockGroup";
 import { nameInputSchema } from "../../models/fields";
+import { findById } from "../../models/recordLists";
 import { type Schedule, scheduleSchema } from "../../models/Schedule";
-import { findById, type StoredState } from "../../models/StoredState";
+import type { StoredState } from "../../models/StoredState";
 
 /** The pages of the group editor, which share one form. */
 export type GroupEditorParamList = {

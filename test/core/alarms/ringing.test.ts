@@ -30,7 +30,7 @@ test("an alarm is missed 30 minutes after the last interaction", async () => {
   expect(phone.readStored("wakeEvents")).toMatchObject([{ method: "missed" }]);
 });
 
-test("a one-time alarm is disabled when it fires and keeps ringing", async () => {
+test("firing disables a one-time alarm without ending its occurrence", async () => {
   const { phone, app } = await startRinging([buildAlarm({ repeatDays: 0 })]);
 
   expect(app.state.alarms).toMatchObject([

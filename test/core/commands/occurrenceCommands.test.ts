@@ -1,11 +1,13 @@
 import {
-  cancelTestAlarm,
   dismissEarly,
   skipNextOccurrence,
-  startTestAlarm,
   undoSkip,
 } from "../../../src/core/commands/occurrenceCommands";
 import { stopRinging } from "../../../src/core/commands/ringingCommands";
+import {
+  cancelTestAlarm,
+  startTestAlarm,
+} from "../../../src/core/commands/testAlarmCommands";
 import { buildAlarm, deskDock, hallDock } from "../../support/builders";
 import { startHeadlessPhone } from "../../support/startHeadlessPhone";
 import { toEpochMs } from "../../support/time";

@@ -1,6 +1,5 @@
 import type { FrameLocator, Locator, Page } from "playwright-core";
 
-import { formatLocalDateTime } from "../../../dev/phone/localDateTime";
 import type { PhoneState } from "../../../dev/phone/PhoneState";
 import type { SAMPLE_TAG_UIDS } from "../../../dev/phone/sampleTags";
 import { isAppShielded } from "../../../dev/phone/system/managedSettings";
@@ -9,6 +8,7 @@ import {
   SAVED_PHONE_KEY,
 } from "../../../dev/preview/browserStorage";
 import { parseValue } from "../../../src/core/storage/storageFormat";
+import { formatLocalDateTime } from "../../../src/core/time/localTime";
 import {
   EMPTY_STATE,
   type StorageKey,
@@ -60,6 +60,10 @@ export class PreviewPhone {
     for (const name of names) {
       await this.getButton(name).click();
     }
+  }
+
+  async openTab(name: "Home" | "Alarms" | "Blocks" | "Stats"): Promise<void> {
+    await this.screen.getByRole("tab", { name }).click();
   }
 
   /** For example "Open app", "Leave app", "Force quit", "Next alarm" or "Sample data". */

@@ -22,7 +22,7 @@ async function saveDefaultSchedule() {
   await pressButton("Save");
 }
 
-test("a schedule whose window is open asks for confirmation, then shields at once", async () => {
+test("saving a schedule inside its window needs a confirmation, and shields at once", async () => {
   const phone = await openGroup({
     now: "09:05",
     state: { blockGroups: [buildGroup()] },

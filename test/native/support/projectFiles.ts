@@ -8,7 +8,7 @@ export const IOS_DIRECTORY = join(__dirname, "../../../ios");
 const GENERATED_DIRECTORY_PATTERN =
   /^(Pods|build|\.build|\.swiftpm)$|\.xc(odeproj|workspace)$/;
 
-/** Every `path` in these helpers is relative to ios/. */
+/** Every `path` in this module is relative to ios/. */
 export function readText(path: string): string {
   return readFileSync(join(IOS_DIRECTORY, path), "utf8");
 }

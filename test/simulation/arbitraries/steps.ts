@@ -137,7 +137,7 @@ export function createStep(disruptionWeight: number) {
     ),
     /** Whether the injected faults end before the event. */
     clearsFaults: oneIn(3),
-    /** Every step of a command is a device call, so this places a crash between any two. */
+    /** Every step of a command is a device call, so `callCount` can crash between any two. */
     crash: fc.oneof(
       { weight: 9, arbitrary: fc.constant(null) },
       fc.record({

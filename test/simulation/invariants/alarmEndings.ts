@@ -9,13 +9,13 @@ import { hasScannedDock } from "./scans";
 
 const MISSED_AFTER_MS = 30 * MINUTE_MS;
 
-function getKey({ sourceId, firedAt }: Occurrence): string {
+function getOccurrenceKey({ sourceId, firedAt }: Occurrence): string {
   return `${sourceId}@${firedAt}`;
 }
 
 function findOccurrence(state: StoredState, occurrence: Occurrence) {
   return state.activeState.ringingOccurrences.find(
-    (item) => getKey(item) === getKey(occurrence),
+    (item) => getOccurrenceKey(item) === getOccurrenceKey(occurrence),
   );
 }
 
@@ -32,7 +32,7 @@ export function checkDockAlarmEndings(simulation: Simulation): Check {
   return (previous, { now, state, saved }) => {
     const { action } = simulation;
     for (const occurrence of previous.state.activeState.ringingOccurrences) {
-      const key = getKey(occurrence);
+      const key = getOccurrenceKey(occurrence);
       const isDismissed =
         action?.name === "spendPassOnRinging" ||
         (action?.name === "dismissWithDock" &&

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 
 import { listEndedSessions } from "../../../src/core/storage/history";
+import { findById } from "../../../src/models/recordLists";
 import type { ActiveSession } from "../../../src/models/Session";
-import { findById, type StoredState } from "../../../src/models/StoredState";
+import type { StoredState } from "../../../src/models/StoredState";
 import { MINUTE_MS } from "../../support/time";
 import type { UserAction } from "../arbitraries/actions";
 import { GROUP_IDS } from "../arbitraries/records";
@@ -15,8 +16,8 @@ export function findSession(state: StoredState, groupId: string) {
   return state.activeState.sessions.find((item) => item.groupId === groupId);
 }
 
-/** Lists the alarms with a sleep block on the group that fire within the shortest one. */
-function listBedtimeAlarms({ state, now }: Observation, groupId: string) {
+/** Lists the alarms so near that their sleep block on the group must be active. */
+function listImminentSleepAlarms({ state, now }: Observation, groupId: string) {
   return state.alarms.filter(
     ({ sleepBlock, nextFireAt }) =>
       state.activeState.releasedWindows.length === 0 &&
@@ -33,7 +34,7 @@ export function needsDock(
   return session.kind === "timer" || !group
     ? session.requireDockToCancel
     : group.requireDockToUnlock ||
-        listBedtimeAlarms(observation, group.id).length > 0;
+        listImminentSleepAlarms(observation, group.id).length > 0;
 }
 
 function mayEndSession(
@@ -113,7 +114,7 @@ export function checkBlockEndings(simulation: Simulation): Check {
         action &&
         ALARM_EDITS.includes(action.name) &&
         !findById(
-          listBedtimeAlarms(previous, groupId),
+          listImminentSleepAlarms(previous, groupId),
           selectTargets(action, previous.state).alarmId,
         );
       assert.ok(

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 
 import { syncReportAtom } from "../../../src/atoms/deviceAtoms";
-import { findById } from "../../../src/models/StoredState";
+import { findById } from "../../../src/models/recordLists";
 import { MINUTE_MS } from "../../support/time";
 import { selectTargets } from "../createCommand";
 import type { Check, Simulation } from "../Simulation";

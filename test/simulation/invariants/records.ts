@@ -55,7 +55,7 @@ function assertSessionsAreDisjoint({ sessions }: StoredState): void {
   }
 }
 
-/** No saved record is lost or doubled, and none has a negative duration. */
+/** No saved record is lost or duplicated, and none has a negative duration. */
 export function checkSavedRecords(simulation: Simulation): Check {
   return (previous, { saved }) => {
     if (saved === previous.saved) {
@@ -64,7 +64,11 @@ export function checkSavedRecords(simulation: Simulation): Check {
     const previousRecords = listRecords(previous.saved);
     for (const [key, records] of Object.entries(listRecords(saved))) {
       const ids = new Set(records.map(({ id }) => id));
-      assert.equal(ids.size, records.length, `A record in ${key} is doubled`);
+      assert.equal(
+        ids.size,
+        records.length,
+        `A record in ${key} is duplicated`,
+      );
       if (!REMOVING_ACTIONS[key]?.includes(simulation.action?.name ?? "")) {
         const lostRecord = previousRecords[key].find(({ id }) => !ids.has(id));
         assert.equal(lostRecord, undefined, `A record in ${key} was lost`);

@@ -1,7 +1,7 @@
 import type { StoredState } from "../../../src/models/StoredState";
 import type { UserAction } from "../arbitraries/actions";
 
-// The invariants use no predicate of src/core here, so that a fault in one is visible.
+// Independent of `isDockAccepted` in src/core, so that a fault in it is detected.
 
 /** Tests whether `action` scanned one of `dockIds`. Empty means any paired dock. */
 export function hasScannedDock(

@@ -1,8 +1,6 @@
 import { syncReportAtom } from "../../../src/atoms/deviceAtoms";
-import {
-  skipNextOccurrence,
-  startTestAlarm,
-} from "../../../src/core/commands/occurrenceCommands";
+import { skipNextOccurrence } from "../../../src/core/commands/occurrenceCommands";
+import { startTestAlarm } from "../../../src/core/commands/testAlarmCommands";
 import { buildAlarm } from "../../support/builders";
 import { createTestPhone } from "../../support/createTestPhone";
 import { launchHeadless } from "../../support/launchHeadless";

@@ -39,7 +39,7 @@ test("an alarm that last fired in an unknown zone rings", async () => {
   expect(phone.isAudible("app")).toBe(true);
 });
 
-test("a flight west records no miss on the date of an early dismissal", async () => {
+test("a westward zone change records no miss on the date of an early dismissal", async () => {
   const phone = createTestPhone({ state: { alarms: [buildAlarm()] } });
   const app = await launchHeadless(phone);
   await app.runCommand(dismissEarly("alarm-1"), {
@@ -55,7 +55,7 @@ test("a flight west records no miss on the date of an early dismissal", async ()
   expect(phone.readStored("wakeEvents")).toMatchObject([{ method: "dock" }]);
 });
 
-test("a flight west with the app closed does not use up tomorrow's one-time alarm", async () => {
+test("a westward zone change with the app closed does not disable tomorrow's one-time alarm", async () => {
   const alarm = buildAlarm({
     hour: 7,
     repeatDays: 0,

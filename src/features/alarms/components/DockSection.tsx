@@ -8,7 +8,7 @@ import { PairDockRow } from "../../../components/PairDockRow";
 import { findSleepBlockPrecondition } from "../../../core/alarms/alarmDraft";
 import { needsPairing } from "../../../core/docks/needsPairing";
 import { useAcceptedDocksLabel } from "../../../hooks/useAcceptedDocksLabel";
-import { findById } from "../../../models/StoredState";
+import { findById } from "../../../models/recordLists";
 import { ListSection } from "../../../ui/ListSection";
 import { NavigationRow } from "../../../ui/rows";
 import type { DraftProps } from "../hooks/useAlarmForm";

@@ -25,7 +25,7 @@ import { useEarlyDismissal } from "../../../hooks/useEarlyDismissal";
 import { useExclusiveTask } from "../../../hooks/useExclusiveTask";
 import { useFormatters } from "../../../hooks/useFormatters";
 import type { Alarm, AlarmInput } from "../../../models/Alarm";
-import { findById } from "../../../models/StoredState";
+import { findById } from "../../../models/recordLists";
 
 const ALARM_PERMISSIONS = ["notifications", "systemAlarms"] as const;
 

@@ -12,7 +12,7 @@ import {
   toAlarmInput,
 } from "../../../core/alarms/alarmDraft";
 import type { AlarmInput } from "../../../models/Alarm";
-import { findById } from "../../../models/StoredState";
+import { findById } from "../../../models/recordLists";
 import { useAlarmLock } from "./useAlarmLock";
 
 export interface DraftProps {

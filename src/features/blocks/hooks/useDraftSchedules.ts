@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from "react-hook-form";
 
+import { removeById, upsertById } from "../../../models/recordLists";
 import type { Schedule } from "../../../models/Schedule";
-import { removeById, upsertById } from "../../../models/StoredState";
 import type { GroupFormValues } from "../groupForm";
 
 /** Edits the schedules of the group form. Nothing is stored until the group is saved. */

@@ -11,7 +11,7 @@ import {
 import { isDockAccepted } from "../../../core/docks/docks";
 import { useFormatters } from "../../../hooks/useFormatters";
 import type { Dock } from "../../../models/Dock";
-import { findById } from "../../../models/StoredState";
+import { findById } from "../../../models/recordLists";
 import { AppText } from "../../../ui/AppText";
 import { Badge } from "../../../ui/Badge";
 import { Card } from "../../../ui/Card";

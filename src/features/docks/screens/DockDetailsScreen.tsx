@@ -5,7 +5,7 @@ import { docksAtom } from "../../../atoms/stateAtoms";
 import { StorageBanner } from "../../../components/StorageBanner";
 import type { ScreenProps } from "../../../hooks/routes";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { findById } from "../../../models/StoredState";
+import { findById } from "../../../models/recordLists";
 import { DockIllustration } from "../../../ui/DockIllustration";
 import { EmptyState } from "../../../ui/EmptyState";
 import { Column } from "../../../ui/layout";

@@ -7,7 +7,7 @@ import { refreshState } from "../../../core/commands/lifecycleCommands";
 import {
   cancelTestAlarm,
   startTestAlarm,
-} from "../../../core/commands/occurrenceCommands";
+} from "../../../core/commands/testAlarmCommands";
 import { useCommand } from "../../../hooks/useCommand";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { usePermissionFix } from "../../../hooks/usePermissionFix";

@@ -13,8 +13,8 @@ import {
 import { useCurrentInstant } from "../../../hooks/useCurrentInstant";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStoredState } from "../../../hooks/useStoredState";
+import { findById } from "../../../models/recordLists";
 import type { ActiveSession } from "../../../models/Session";
-import { findById } from "../../../models/StoredState";
 import { AppText } from "../../../ui/AppText";
 import { Card } from "../../../ui/Card";
 import { Icon } from "../../../ui/Icon";

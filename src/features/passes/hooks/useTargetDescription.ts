@@ -9,8 +9,8 @@ import {
 import { useFormatters } from "../../../hooks/useFormatters";
 import type { Occurrence } from "../../../models/Occurrence";
 import type { PassTarget } from "../../../models/PassUse";
+import { findById } from "../../../models/recordLists";
 import type { ActiveSession } from "../../../models/Session";
-import { findById } from "../../../models/StoredState";
 
 /** Says what a pass would end. Returns undefined once `target` has ended. */
 export function useTargetDescription(target: PassTarget): string | undefined {
