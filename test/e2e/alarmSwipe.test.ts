@@ -8,7 +8,7 @@ test("a swipe reveals Delete, which removes the alarm after a confirmation", asy
   const alarm = buildAlarm({ enabled: false });
   const phone = await openPhone({ state: { alarms: [alarm] } });
   const { screen } = phone;
-  await screen.getByRole("tab", { name: "Alarms" }).click();
+  await phone.openTab("Alarms");
 
   await swipeLeft(phone, "6:00");
   await screen.getByText("Delete").click();

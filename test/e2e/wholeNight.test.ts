@@ -42,7 +42,7 @@ test("one scan ends the alarm and, 30 minutes later, the night's block", async (
   expect(await phone.isAppShielded("Chatter")).toBe(false);
 
   await phone.pressPanelButton("Open app");
-  await phone.screen.getByRole("tab", { name: "Stats" }).click();
+  await phone.openTab("Stats");
   await phone.screen.getByText("Up for 1 of 1 alarm").waitFor();
   await phone.screen.getByLabel(/The most was 6 h 3\d min/).waitFor();
 });

@@ -47,29 +47,27 @@ const state = {
 const options = { now, state };
 
 /** Opens the Alarms tab, then presses each button in turn. */
-function pressButtons(...names: string[]) {
-  return async ({ screen }: PreviewPhone) => {
-    await screen.getByRole("tab", { name: "Alarms" }).click();
-    for (const name of names) {
-      await screen.getByRole("button", { name }).first().click();
-    }
+function openAlarms(...names: (string | RegExp)[]) {
+  return async (phone: PreviewPhone) => {
+    await phone.openTab("Alarms");
+    await phone.pressButtons(...names);
   };
 }
 
 export const scenes: Scene[] = [
-  { name: "list", options, prepare: pressButtons() },
-  { name: "empty", prepare: pressButtons() },
-  { name: "skipped", options, prepare: pressButtons("Skip next") },
+  { name: "list", options, prepare: openAlarms() },
+  { name: "empty", prepare: openAlarms() },
+  { name: "skipped", options, prepare: openAlarms(/^Skip next/) },
   {
     name: "already-up",
     options: { ...options, now: "2027-01-12 05:50" },
-    prepare: pressButtons(),
+    prepare: openAlarms(),
   },
   {
     name: "swiped",
     options,
     async prepare(phone) {
-      await pressButtons()(phone);
+      await openAlarms()(phone);
       await swipeLeft(phone, "8:45");
     },
   },
@@ -80,37 +78,37 @@ export const scenes: Scene[] = [
       now: "23:10",
       permissions: { notifications: "denied" },
     },
-    prepare: pressButtons(),
+    prepare: openAlarms(),
   },
-  { name: "editor", options, prepare: pressButtons("Morning run") },
+  { name: "editor", options, prepare: openAlarms(/Morning run/) },
   {
     name: "editor-unpaired",
     options: { state: { docks: [] } },
-    prepare: pressButtons("Add alarm"),
+    prepare: openAlarms("Add alarm"),
   },
   {
     name: "editor-read-only",
     options: { ...options, now: "23:10" },
-    prepare: pressButtons("Morning run"),
+    prepare: openAlarms(/Morning run/),
   },
   {
     name: "editor-edit-lock",
     options: { now, state: { ...state, settings: { editLock: 480 } } },
-    prepare: pressButtons("Morning run"),
+    prepare: openAlarms(/Morning run/),
   },
   {
     name: "scan-first",
     options: { now, state: { ...state, settings: { editLock: 480 } } },
     async prepare(phone) {
       await phone.advanceTo("22:45");
-      await pressButtons("Skip next")(phone);
+      await openAlarms(/^Skip next/)(phone);
     },
   },
   {
     name: "discard",
     options,
     async prepare(phone) {
-      await pressButtons("Morning run")(phone);
+      await openAlarms(/Morning run/)(phone);
       await phone.screen.getByLabel("Label").fill("Swim");
       await phone.pressButtons("Cancel");
     },
@@ -118,17 +116,17 @@ export const scenes: Scene[] = [
   {
     name: "sound-picker",
     options,
-    prepare: pressButtons("Morning run", "Sound,"),
+    prepare: openAlarms(/Morning run/, /^Sound,/),
   },
   {
     name: "accepted-docks",
     options,
-    prepare: pressButtons("Morning run", "Accepted docks"),
+    prepare: openAlarms(/Morning run/, /^Accepted docks/),
   },
   {
     name: "sleep-block",
     options,
-    prepare: pressButtons("Morning run", "Sleep block"),
+    prepare: openAlarms(/Morning run/, /^Sleep block/),
   },
   {
     name: "sleep-block-confirmation",
@@ -141,16 +139,16 @@ export const scenes: Scene[] = [
         ],
       },
     },
-    prepare: pressButtons("Morning run", "Save"),
+    prepare: openAlarms(/Morning run/, "Save"),
   },
   {
     name: "delete",
     options,
-    prepare: pressButtons("Morning run", "Delete alarm"),
+    prepare: openAlarms(/Morning run/, "Delete alarm"),
   },
   {
     name: "saved-off",
     options: { permissions: { notifications: "denied" } },
-    prepare: pressButtons("Add alarm", "Save"),
+    prepare: openAlarms("Add alarm", "Save"),
   },
 ];

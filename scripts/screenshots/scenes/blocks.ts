@@ -40,11 +40,9 @@ const blocked = { now: "14:18", state };
 
 /** Opens the Blocks tab, then presses each of the buttons in turn. */
 function openBlocks(...names: (string | RegExp)[]) {
-  return async ({ screen }: PreviewPhone) => {
-    await screen.getByRole("tab", { name: "Blocks" }).click();
-    for (const name of names) {
-      await screen.getByRole("button", { name }).last().click();
-    }
+  return async (phone: PreviewPhone) => {
+    await phone.openTab("Blocks");
+    await phone.pressButtons(...names);
   };
 }
 
@@ -130,6 +128,6 @@ export const scenes: Scene[] = [
   {
     name: "confirm-save",
     options: blocked,
-    prepare: openBlocks(/^Late night/, "Add schedule", "Done", /^Save$/),
+    prepare: openBlocks(/^Late night/, "Add schedule", "Done", "Save"),
   },
 ];

@@ -150,8 +150,7 @@ export const scenes: Scene[] = [
     name: "paused",
     options: scheduledBlock,
     async prepare(phone) {
-      await phone.pressButtons("Pause");
-      await phone.pressButtons("Scan dock");
+      await phone.pressButtons("Pause", "Scan dock");
       await phone.presentTag("Hall");
     },
   },

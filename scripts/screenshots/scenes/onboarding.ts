@@ -1,4 +1,5 @@
 import type { PreviewPhone } from "../../../test/e2e/support/PreviewPhone";
+import { NEXT_BUTTON_NAMES } from "../../../test/support/onboardingButtons";
 import type { Scene } from "../Scene";
 
 const STEP_NAMES = [
@@ -9,16 +10,6 @@ const STEP_NAMES = [
   "screen-time",
   "dock-reading",
   "pairing",
-];
-
-/** The button that leaves each step of a fresh install without a prompt. */
-const NEXT_BUTTON_NAMES = [
-  "Continue",
-  "Continue",
-  "Not now",
-  "Not now",
-  "Not now",
-  "Continue",
 ];
 
 function pressButtons(buttonNames: string[]) {

@@ -58,12 +58,12 @@ const passUses = [
 const options = { now: "20:05", state: { sessions, wakeEvents, passUses } };
 
 function openStats(phone: PreviewPhone) {
-  return phone.screen.getByRole("tab", { name: "Stats" }).click();
+  return phone.openTab("Stats");
 }
 
 async function openHistory(phone: PreviewPhone) {
   await openStats(phone);
-  await phone.screen.getByRole("button", { name: /^History/ }).click();
+  await phone.pressButtons(/^History/);
 }
 
 function chooseSegment(phone: PreviewPhone, name: string) {

@@ -15,17 +15,14 @@ function createOptions(durationMin: number, ringAtEnd = false) {
   };
 }
 
-async function openTimer({ screen }: PreviewPhone) {
-  await screen.getByRole("tab", { name: "Blocks" }).click();
-  await screen
-    .getByRole("button", { name: /^Focus timer/ })
-    .last()
-    .click();
+async function openTimer(phone: PreviewPhone) {
+  await phone.openTab("Blocks");
+  await phone.pressButtons(/^Focus timer/);
 }
 
 async function startTimer(phone: PreviewPhone) {
   await openTimer(phone);
-  await phone.screen.getByRole("button", { name: "Start" }).click();
+  await phone.pressButtons("Start");
   await phone.screen.getByText("Needs a dock to cancel").last().waitFor();
 }
 

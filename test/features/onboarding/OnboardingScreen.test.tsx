@@ -3,16 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { hallDock } from "../../support/builders";
 import { pressButton, pressButtons } from "../../support/controls";
 import { completeOnboarding } from "../../support/onboarding";
+import { NEXT_BUTTON_NAMES } from "../../support/onboardingButtons";
 import { renderApp } from "../../support/renderApp";
-
-const NEXT_BUTTON_NAMES = [
-  "Continue",
-  "Continue",
-  "Not now",
-  "Not now",
-  "Not now",
-  "Continue",
-];
 
 /** Skips every permission before the step. `stepNumber` starts at 1. */
 async function openStep(stepNumber, options = {}) {
