@@ -5,6 +5,7 @@ import { runCommandAtom } from "../atoms/commandAtoms";
 import { permissionsAtom } from "../atoms/deviceAtoms";
 import { hasRevocationWarningAtom } from "../atoms/stateAtoms";
 import { dismissRevocationWarning } from "../core/commands/lifecycleCommands";
+import { useDependencies } from "../hooks/useDependencies";
 import { usePermissionFix } from "../hooks/usePermissionFix";
 import type { PermissionName } from "../models/Permissions";
 import { Banner } from "../ui/Banner";
@@ -19,14 +20,22 @@ export function PermissionBanner({ name }: { name: PermissionName }) {
   const hasRevocationWarning = useAtomValue(hasRevocationWarningAtom);
   const runCommand = useSetAtom(runCommandAtom);
   const createFixAction = usePermissionFix();
+  const { appLifecycle } = useDependencies();
   const isGranted = permissions[name] === "granted";
+  const actions = [createFixAction(name)];
+  if (name === "screenTime" && permissions.screenTime === "denied") {
+    actions.push({
+      label: t("common.openSettings"),
+      onPress: () => appLifecycle.openSystemSettings(),
+    });
+  }
 
   if (name === "screenTime" && hasRevocationWarning) {
     return (
       <Banner
         title={t("banners.revocation.title")}
         message={t("banners.revocation.message")}
-        actions={isGranted ? [] : [createFixAction(name)]}
+        actions={isGranted ? [] : actions}
         onDismiss={() => runCommand(dismissRevocationWarning())}
       />
     );
@@ -38,7 +47,7 @@ export function PermissionBanner({ name }: { name: PermissionName }) {
     <Banner
       title={t(`banners.permission.${name}.title`)}
       message={t(`banners.permission.${name}.message`)}
-      actions={[createFixAction(name)]}
+      actions={actions}
     />
   );
 }

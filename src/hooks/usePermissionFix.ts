@@ -14,8 +14,9 @@ export function usePermissionFix() {
   const requestPermission = useSetAtom(requestPermissionAtom);
 
   return function createFixAction(name: PermissionName) {
-    // After a refusal iOS shows no second prompt.
-    return permissions[name] === "denied"
+    // After a refusal iOS prompts again only for Screen Time, which may have no
+    // switch in Settings until it has been granted once.
+    return permissions[name] === "denied" && name !== "screenTime"
       ? {
           label: t("common.openSettings"),
           onPress: () => appLifecycle.openSystemSettings(),

@@ -30,7 +30,6 @@ test.each(PERMISSIONS)(
         faults: { screenTimeStatusDelayMs: 0 },
       },
       "Permissions",
-      `Open Settings: ${title}`,
     );
 
     await phone.setPermission(name, "granted");
@@ -69,4 +68,27 @@ test.each([
   await openSettings({ settings: { isNfcSupported } }, "Permissions");
 
   expect(screen.getByLabelText(`Dock reading, ${status}`)).toBeOnTheScreen();
+});
+
+test("refused notifications lead to iOS Settings", async () => {
+  const phone = await openSettings(
+    { permissions: { notifications: "denied" } },
+    "Permissions",
+    "Open Settings: Notifications",
+  );
+
+  expect(phone.countCalls("appLifecycle.openSystemSettings")).toBe(1);
+});
+
+test("refused Screen Time access can be requested again", async () => {
+  await openSettings(
+    {
+      permissions: { screenTime: "denied" },
+      faults: { screenTimeStatusDelayMs: 0 },
+    },
+    "Permissions",
+    "Allow: Screen Time",
+  );
+
+  expect(screen.getByLabelText("Screen Time, Allowed")).toBeOnTheScreen();
 });
